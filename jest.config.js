@@ -1,0 +1,29 @@
+// These packages reach Jest as ES modules or as untranspiled source.
+const UNTRANSPILED = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@notifee',
+  '@sayem314',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+const project = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  testMatch: ['<rootDir>/__tests__/app/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: {
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 60000,
+};
