@@ -1,0 +1,32 @@
+import {useTheme} from 'styled-components/native';
+import {Tile} from '../../assets/css/Kit/Surfaces.styles';
+import IconTile from './IconTile';
+import Text from './Text';
+
+const variantFor = size =>
+  size >= 64 ? 'display' : size >= 36 ? 'heading' : 'caption';
+
+const Avatar = ({person, size = 40, style}) => {
+  const theme = useTheme();
+  if (person.deleted || !person.displayName) {
+    return (
+      <IconTile round icon="person" tone="muted" size={size} style={style} />
+    );
+  }
+  const tones = Object.values(theme.colors.tabs);
+  const tone = tones[person.id.charCodeAt(0) % tones.length];
+  const [initial] = person.displayName.toUpperCase();
+  return (
+    <Tile aria-hidden $round $tone={tone} $size={size} style={style}>
+      <Text
+        variant={variantFor(size)}
+        weight="semibold"
+        tone={theme.ink(tone)}
+        maxScale={1}>
+        {initial}
+      </Text>
+    </Tile>
+  );
+};
+
+export default Avatar;

@@ -1,0 +1,21 @@
+import Ionicons from '@react-native-vector-icons/ionicons/static';
+import {useTheme} from 'styled-components/native';
+
+const DIRECTIONAL =
+  /back\b|forward|^send|^log-|^exit|^enter|undo|redo|^star-half/;
+const MIRROR = {transform: [{scaleX: -1}]};
+
+const Icon = ({name, size = 20, tone = 'text', style}) => {
+  const theme = useTheme();
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={theme.size(size)}
+      color={theme.tone(tone)}
+      style={[theme.isRtl && DIRECTIONAL.test(name) && MIRROR, style]}
+    />
+  );
+};
+
+export default Icon;

@@ -1,0 +1,46 @@
+import {useState} from 'react';
+import {useTheme} from 'styled-components/native';
+import {Entry, InputBox} from '../../assets/css/Kit/Field.styles';
+import {directionOf} from '../../utils/script';
+
+const Input = ({
+  label,
+  invalid,
+  leading,
+  trailing,
+  ltr,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}) => {
+  const theme = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <InputBox $invalid={invalid} $focused={focused} style={style}>
+      {leading}
+      <Entry
+        aria-label={label}
+        aria-invalid={Boolean(invalid)}
+        dir={ltr ? 'ltr' : directionOf(props.value, theme.direction)}
+        allowFontScaling={false}
+        keyboardAppearance={theme.dark ? 'dark' : 'light'}
+        placeholderTextColor={theme.colors.placeholder}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        $ltr={ltr}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+      {trailing}
+    </InputBox>
+  );
+};
+
+export default Input;

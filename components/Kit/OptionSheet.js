@@ -1,0 +1,69 @@
+import {foldText} from '@dallal/rules/text';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Icon from './Icon';
+import Input from './Input';
+import Row from './Row';
+import Sheet from './Sheet';
+import Stack from './Stack';
+import Text from './Text';
+
+const Options = ({options, value, onChoose, searchable}) => {
+  const {t} = useTranslation();
+  const [typed, setTyped] = useState('');
+  const matches = options.filter(({label, hint = ''}) =>
+    foldText(`${label} ${hint}`).includes(foldText(typed)),
+  );
+
+  return (
+    <>
+      {searchable && (
+        <Stack pad={4}>
+          <Input
+            label={t('kit.search')}
+            placeholder={t('kit.search')}
+            leading={<Icon name="search" tone="muted" />}
+            value={typed}
+            onChangeText={setTyped}
+          />
+          {matches.length === 0 && (
+            <Text tone="muted" align="center">
+              {t('kit.noMatch')}
+            </Text>
+          )}
+        </Stack>
+      )}
+      {matches.map(option => (
+        <Row
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          title={option.label}
+          value={option.hint}
+          trailing={
+            option.value === value ? (
+              <Icon name="checkmark-circle" size={24} tone="brand" />
+            ) : (
+              <Icon name="ellipse-outline" size={24} tone="placeholder" />
+            )
+          }
+          onPress={() => onChoose(option.value)}
+        />
+      ))}
+    </>
+  );
+};
+
+const OptionSheet = ({visible, onClose, title, onChange, ...props}) => (
+  <Sheet flush visible={visible} onClose={onClose} title={title}>
+    <Options
+      onChoose={value => {
+        onClose();
+        onChange(value);
+      }}
+      {...props}
+    />
+  </Sheet>
+);
+
+export default OptionSheet;

@@ -1,0 +1,113 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, FlatList} from 'react-native';
+import {useTheme} from 'styled-components/native';
+import {
+  GridCell,
+  ListGap,
+  ListHead,
+  gridRow,
+  listContent,
+} from '../../assets/css/Kit/States.styles';
+import useBottomClearance from '../../hooks/useBottomClearance';
+import usePullToRefresh from '../../hooks/usePullToRefresh';
+import {rowsOf} from '../../utils/pages';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import ErrorState from './ErrorState';
+import SkeletonList from './SkeletonList';
+import Stack from './Stack';
+import Text from './Text';
+
+const Gap = () => <ListGap />;
+
+const NoRows = ({query, empty, skeleton}) => {
+  if (query.isError) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  return query.currentData ? (
+    <EmptyState {...empty} />
+  ) : (
+    <SkeletonList shape={skeleton} />
+  );
+};
+
+const ListEnd = ({query}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  if (query.isFetchingNextPage) {
+    return (
+      <Stack pad={4}>
+        <ActivityIndicator aria-label={t('kit.loading')} color={colors.brand} />
+      </Stack>
+    );
+  }
+  const retry = query.isFetchNextPageError
+    ? query.fetchNextPage
+    : query.refetch;
+  return (
+    query.isError && (
+      <Stack pad={4} gap={2} align="center">
+        <Text variant="label" tone="muted" align="center">
+          {t('kit.listFailed')}
+        </Text>
+        <Button
+          small
+          variant="secondary"
+          label={t('kit.retry')}
+          onPress={() => retry()}
+        />
+      </Stack>
+    )
+  );
+};
+
+const PagedList = ({
+  query,
+  renderItem,
+  empty,
+  header,
+  grid,
+  skeleton = grid ? 'cards' : 'rows',
+  ...props
+}) => {
+  const theme = useTheme();
+  const bottom = useBottomClearance();
+  const refreshControl = usePullToRefresh(query.refetch);
+  const rows = useMemo(() => rowsOf(query.currentData), [query.currentData]);
+  const columns = grid ? theme.columns : 1;
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      query.fetchNextPage();
+    }
+  };
+
+  return (
+    <FlatList
+      // A FlatList cannot change its number of columns.
+      key={columns}
+      data={rows}
+      numColumns={columns}
+      renderItem={
+        columns > 1
+          ? cell => <GridCell>{renderItem(cell)}</GridCell>
+          : renderItem
+      }
+      columnWrapperStyle={columns > 1 ? gridRow(theme) : undefined}
+      contentContainerStyle={listContent(theme, bottom)}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header ? <ListHead>{header}</ListHead> : null}
+      ListEmptyComponent={
+        <NoRows query={query} empty={empty} skeleton={skeleton} />
+      }
+      ListFooterComponent={rows.length > 0 ? <ListEnd query={query} /> : null}
+      refreshControl={refreshControl}
+      onEndReached={loadNextPage}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+};
+
+export default PagedList;

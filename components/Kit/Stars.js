@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {STARS} from '../../constants/ratings';
+import Stack from './Stack';
+import Star from './Star';
+import Text from './Text';
+
+const Stars = ({value, count, size = 14, style}) => {
+  const {t} = useTranslation();
+  if (count === 0) {
+    return (
+      <Text variant="caption" tone="muted" style={style}>
+        {t('kit.stars.none')}
+      </Text>
+    );
+  }
+  const average = Number(value).toFixed(1);
+  return (
+    <Stack
+      row
+      gap={1.5}
+      accessible
+      role="img"
+      aria-label={t('kit.stars.outOfFive', {value: Number(average)})}
+      style={style}>
+      <Stack row gap={0.5}>
+        {STARS.map(star => (
+          <Star key={star} fill={value - star + 1} size={size} />
+        ))}
+      </Stack>
+      {count > 0 && (
+        <Text
+          variant="caption"
+          tone="muted"
+          maxScale={1.4}>{`${average} (${count})`}</Text>
+      )}
+    </Stack>
+  );
+};
+
+export default Stars;

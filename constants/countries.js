@@ -1,0 +1,23 @@
+// The picker's list, the Gulf first. Any other country is typed with its "+".
+export const COUNTRIES = [
+  'KW',
+  'SA',
+  'AE',
+  'QA',
+  'BH',
+  'OM',
+  'EG',
+  'JO',
+  'IQ',
+  'LB',
+  'SY',
+  'YE',
+  'PS',
+  'MA',
+  'TR',
+  'IN',
+  'PK',
+  'PH',
+  'GB',
+  'US',
+];

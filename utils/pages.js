@@ -1,0 +1,1 @@
+export const rowsOf = data => data?.pages.flatMap(page => page.rows) ?? [];
