@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EvenButton} from '../../assets/css/Won.styles';
+import {useServices} from '../../context/ServicesContext';
+import useFormat from '../../hooks/useFormat';
+import useToast from '../../hooks/useToast';
+import {contactLinks} from '../../utils/contactLinks';
+import ActionSheet from './ActionSheet';
+import Stack from './Stack';
+
+// Reaches the other side of a sale, with `message` already written.
+const ContactButtons = ({person, message}) => {
+  const {t} = useTranslation();
+  const {links} = useServices();
+  const format = useFormat();
+  const toast = useToast();
+  const [choosing, setChoosing] = useState(false);
+  const {displayName: name, phone, contactEmail} = person;
+
+  if (!phone) {
+    return null;
+  }
+
+  const opener =
+    (url, address = format.phone(phone)) =>
+    async () => {
+      if (!(await links.open(url))) {
+        toast.error(t('wins.contact.noApp', {address}));
+      }
+    };
+  const messageTitle = t('wins.contact.messagePerson', {name});
+
+  return (
+    <Stack row wrap gap={2}>
+      <EvenButton
+        small
+        variant="secondary"
+        icon="call"
+        label={t('wins.contact.call')}
+        accessibilityLabel={t('wins.contact.callPerson', {name})}
+        onPress={opener(contactLinks.call(phone))}
+      />
+      <EvenButton
+        small
+        variant="secondary"
+        icon="chatbubble-ellipses"
+        label={t('wins.contact.message')}
+        accessibilityLabel={messageTitle}
+        onPress={() => setChoosing(true)}
+      />
+      <ActionSheet
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        title={messageTitle}
+        actions={[
+          {
+            label: t('wins.contact.whatsApp'),
+            icon: 'logo-whatsapp',
+            onPress: opener(contactLinks.whatsApp(phone, message)),
+          },
+          {
+            label: t('wins.contact.sms'),
+            icon: 'chatbox-outline',
+            onPress: opener(contactLinks.sms(phone, message)),
+          },
+          contactEmail && {
+            label: t('wins.contact.email'),
+            hint: contactEmail,
+            icon: 'mail-outline',
+            onPress: opener(
+              contactLinks.email(contactEmail, message),
+              contactEmail,
+            ),
+          },
+        ]}
+      />
+    </Stack>
+  );
+};
+
+export default ContactButtons;
