@@ -43,3 +43,5 @@ export const ListHead = styled.View`
   gap: ${space(3)};
   margin-bottom: ${space(3)};
 `;
+
+export const lotSpacing = theme => ({marginBottom: theme.space(2)});

@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Label} from '../../assets/css/Kit/Controls.styles';
+import {LotBody, LotFrame} from '../../assets/css/Kit/Lot.styles';
+import useFormat from '../../hooks/useFormat';
+import {isUndecided, priceOf} from '../../utils/lots';
+import Badge from './Badge';
+import Photo from './Photo';
+import Price from './Price';
+import Stack from './Stack';
+import StatusPill from './StatusPill';
+import Text from './Text';
+
+const LotRow = ({
+  item,
+  number,
+  caption,
+  currency,
+  onPress,
+  trailing,
+  style,
+}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {amount, labelKey} = priceOf(item);
+
+  return (
+    <LotFrame style={style}>
+      <LotBody as={onPress ? undefined : View} onPress={onPress}>
+        <Photo url={item.photoUrls[0]} size={72} />
+        <Stack grow gap={0.5}>
+          <Stack row wrap gap={2}>
+            <Label
+              variant="caption"
+              weight="medium"
+              tone="muted"
+              numberOfLines={1}>
+              {caption ?? t('kit.lot.number', {number})}
+            </Label>
+            {item.status !== 'pending' && <StatusPill status={item.status} />}
+          </Stack>
+          <Text variant="label" weight="semibold" numberOfLines={2}>
+            {item.title}
+          </Text>
+          <Stack row wrap gap={1}>
+            <Text variant="caption" tone="muted">
+              {t(labelKey)}
+            </Text>
+            <Price
+              variant="label"
+              maxScale={1.4}
+              amount={amount}
+              currency={currency}
+            />
+          </Stack>
+          {item.myMaximum && isUndecided(item) && (
+            <Badge
+              tone="brand"
+              icon="lock-closed"
+              label={t('kit.maximum.badge', {
+                amount: format.money(item.myMaximum, currency),
+              })}
+            />
+          )}
+        </Stack>
+      </LotBody>
+      {trailing}
+    </LotFrame>
+  );
+};
+
+export default LotRow;

@@ -1,0 +1,83 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useTheme} from 'styled-components/native';
+import {Gallery, Outlined} from '../../assets/css/Kit/Lot.styles';
+import useFormat from '../../hooks/useFormat';
+import {isUndecided, priceOf} from '../../utils/lots';
+import Badge from './Badge';
+import Button from './Button';
+import CallStar from './CallStar';
+import Figures from './Figures';
+import MaximumSheet from './MaximumSheet';
+import Sheet from './Sheet';
+import Stack from './Stack';
+import StatusPill from './StatusPill';
+import Text from './Text';
+
+const LotSheet = ({show, item, number, planning, onClose}) => {
+  const {t} = useTranslation();
+  const {size} = useTheme();
+  const format = useFormat();
+  const [editing, setEditing] = useState(false);
+  const {amount, labelKey} = priceOf(item);
+  const pending = item.status === 'pending';
+  const biddable = planning && isUndecided(item);
+
+  return (
+    <Sheet
+      visible
+      title={t('kit.lot.place', {number, total: show.items.length})}
+      onClose={onClose}
+      footer={
+        biddable && (
+          <Button
+            icon="lock-closed"
+            label={t(item.myMaximum ? 'kit.maximum.change' : 'kit.maximum.set')}
+            onPress={() => setEditing(true)}
+          />
+        )
+      }>
+      {item.photoUrls.length > 0 && (
+        <Gallery urls={item.photoUrls} label={item.title} height={size(230)} />
+      )}
+      <Text variant="heading">{item.title}</Text>
+      {!pending && <StatusPill status={item.status} />}
+      {pending && item.reserve !== 'none' && (
+        <Badge icon="shield-outline" label={t('kit.lot.hasReserve')} />
+      )}
+      <Figures
+        figures={[
+          {label: t(labelKey), value: format.money(amount, show.currency)},
+          biddable &&
+            item.myMaximum && {
+              label: t('kit.maximum.field'),
+              value: format.money(item.myMaximum, show.currency),
+            },
+        ]}
+      />
+      {biddable && pending && (
+        <Outlined>
+          <CallStar explained item={item} />
+        </Outlined>
+      )}
+      {item.description ? (
+        <Stack gap={1}>
+          <Text variant="label" weight="semibold">
+            {t('kit.lot.description')}
+          </Text>
+          <Text selectable tone="muted">
+            {item.description}
+          </Text>
+        </Stack>
+      ) : null}
+      <MaximumSheet
+        visible={editing && biddable}
+        show={show}
+        item={item}
+        onClose={() => setEditing(false)}
+      />
+    </Sheet>
+  );
+};
+
+export default LotSheet;
