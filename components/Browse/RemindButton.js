@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import useAlertSwitch from '../../hooks/useAlertSwitch';
+import {useSetReminderMutation} from '../../store/api/browse';
+import Button from '../Kit/Button';
+
+const RemindButton = ({show}) => {
+  const {t} = useTranslation();
+  const [setReminder] = useSetReminderMutation();
+  const [reminded, choose] = useAlertSwitch(show.reminded, on =>
+    setReminder({showId: show.id, on}),
+  );
+
+  return reminded ? (
+    <Button
+      variant="secondary"
+      icon="checkmark-circle"
+      label={t('browse.show.reminded')}
+      accessibilityHint={t('browse.show.forget')}
+      onPress={() => choose(false)}
+    />
+  ) : (
+    <Button
+      icon="notifications"
+      label={t('browse.show.remind')}
+      onPress={() => choose(true)}
+    />
+  );
+};
+
+export default RemindButton;
