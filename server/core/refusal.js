@@ -62,8 +62,8 @@ export const requireProfile = user => {
   }
 };
 
-// SQLSTATE classes: connection, transaction state, rollback, resources, operator intervention, system.
-const PASSING_SQL_STATE = /^(08|25|40|53|57|58)\w{3}$/;
+// SQLSTATE classes: connection, transaction state, rollback, resources, readiness, intervention, system.
+const PASSING_SQL_STATE = /^(08|25|40|53|55|57|58)\w{3}$/;
 
 const isOutage = error =>
   'syscall' in error ||
