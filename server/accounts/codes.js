@@ -58,7 +58,7 @@ export const createCodes = (
     isEmail(to)
       ? mailSender.send({
           to,
-          subject: t(locale, 'subject'),
+          subject: t(locale, 'subject', {code}),
           text: t(locale, 'mail', {code}),
         })
       : smsSender.send({to, text: t(locale, 'sms', {code})});

@@ -10,9 +10,9 @@ const THUMBNAIL_SIDE = 480;
 sharp.block({operation: ['VipsForeignLoad']});
 sharp.unblock({
   operation: [
-    'VipsForeignLoadJpegFile',
-    'VipsForeignLoadPngFile',
-    'VipsForeignLoadWebpFile',
+    'VipsForeignLoadJpeg',
+    'VipsForeignLoadPng',
+    'VipsForeignLoadWebp',
   ],
 });
 sharp.cache(false);

@@ -7,10 +7,12 @@ import {refuse} from '../core/refusal.js';
 const UNUSED_FOR_MS = 86_400_000;
 const SWEEP_SLICE = 500;
 
-/** The photos that the seller `$1` has in an item or on a cover. */
+/** The photos that the seller `$1` has in an item, on a cover, or in a report that awaits an operator. */
 const IN_USE = `
   SELECT unnest(i.photo_urls) FROM items i JOIN shows s ON s.id = i.show_id WHERE s.seller_id = $1
-  UNION SELECT cover_url FROM shows WHERE seller_id = $1 AND cover_url IS NOT NULL`;
+  UNION SELECT cover_url FROM shows WHERE seller_id = $1 AND cover_url IS NOT NULL
+  UNION SELECT jsonb_array_elements_text(r.snapshot -> 'photoUrls')
+        FROM reports r JOIN cases c ON c.id = r.case_id WHERE c.subject_id = $1 AND c.closed_at IS NULL`;
 
 /** The stored photos. A row is written before its files and removed after them, so no file is ever unaccounted for. */
 export const createLibrary = ({settings, db, clock, jobs}) => {

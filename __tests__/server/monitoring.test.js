@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {createServer} from 'node:net';
+import {after, test} from 'node:test';
+import {administer} from '../../dev/database.js';
+import {startServer} from '../support/server.js';
+import {until} from '../support/waiting.js';
+
+const freePort = async () => {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const {port} = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+};
+
+const metricsPort = await freePort();
+const server = await startServer({
+  environment: {METRICS_PORT: String(metricsPort), LOG_LEVEL: 'silent'},
+});
+after(server.stop);
+
+const statusOf = async path =>
+  (await server.visitor.request('GET', path)).status;
+
+test('metrics are on their own port, and not on the public one', async () => {
+  await (await server.person('Viewer')).connect();
+  assert.equal(await statusOf('/metrics'), 404);
+  assert.match(
+    await (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text(),
+    /^dallal_connections 1$/m,
+  );
+});
+
+test("the HTTP reference comes from the routes' schemas, and describes each", async () => {
+  const {paths} = await server.visitor.get('/openapi.json');
+  assert.deepEqual(
+    paths['/auth/verify'].post.requestBody.content['application/json'].schema
+      .required,
+    ['identifier', 'code'],
+  );
+  assert.deepEqual(
+    Object.keys(paths).filter(path =>
+      Object.values(paths[path]).some(({summary}) => !summary),
+    ),
+    [],
+  );
+});
+
+test('health fails while the database is away, and the server recovers by itself', async () => {
+  const user = await server.person('Patient');
+  const {name} = await server.db.row('SELECT current_database() AS name');
+  await administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await administer(
+    'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1',
+    [name],
+  );
+  assert.equal(await statusOf('/health'), 503);
+  assert.equal((await user.request('GET', '/me')).body.code, 'unavailable');
+  await administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+  await until(async () => (await statusOf('/health')) === 200);
+  await server.runJob('sweep_codes');
+});
