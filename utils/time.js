@@ -1,3 +1,4 @@
+import {isRunningLate} from '@dallal/rules/shows';
 import moment from 'moment';
 import 'moment/locale/ar';
 
@@ -29,7 +30,7 @@ export const timeFormats = ({t, language, now}) => {
     if (status === 'live') {
       return t('kit.time.started', {clock: clock(startedAt)});
     }
-    if (status === 'scheduled' && Date.parse(scheduledAt) <= now()) {
+    if (isRunningLate({status, scheduledAt}, now())) {
       return t('kit.status.late');
     }
     const time = startedAt ?? scheduledAt;

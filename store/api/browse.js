@@ -17,17 +17,25 @@ const overSocket =
 // cached copy instead of fetching it all again.
 const patchShow =
   change =>
-  (arg, {dispatch, queryFulfilled}) =>
-    queryFulfilled.then(
-      () =>
-        dispatch(
-          showsApi.util.updateQueryData('show', arg.showId, show => {
-            change(show, arg);
-          }),
-        ),
-      // The change may have been saved although its answer was lost.
-      () => dispatch(api.util.invalidateTags([{type: 'Show', id: arg.showId}])),
+  async (arg, {dispatch, queryFulfilled}) => {
+    const {getRunningQueryThunk, invalidateTags, updateQueryData} =
+      showsApi.util;
+    const saved = await queryFulfilled.then(
+      () => true,
+      () => false,
     );
+    if (saved) {
+      dispatch(
+        updateQueryData('show', arg.showId, show => {
+          change(show, arg);
+        }),
+      );
+    }
+    // A lost answer may hide a saved change, and a fetch under way may predate it.
+    if (!saved || dispatch(getRunningQueryThunk('show', arg.showId))) {
+      dispatch(invalidateTags([{type: 'Show', id: arg.showId}]));
+    }
+  };
 
 const patchItem = fieldsOf =>
   patchShow((show, arg) =>
