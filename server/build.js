@@ -35,7 +35,7 @@ export const build = async ({
   const room = addRoom(core, {videoIssuer});
   const auction = addAuction(core, {room, alerts});
   const shows = addShows(core, {photos, alerts, auction});
-  const sales = addSales(core, {alerts});
+  const sales = addSales(core, {alerts, auction});
   const accounts = addAccounts(core, {
     sessions,
     gate,

@@ -30,7 +30,7 @@ const actForm = z
 export const addActs = (
   http,
   {settings, db, clock},
-  {accounts, auction, room, shows, tellOperators},
+  {accounts, room, shows, tellOperators},
 ) => {
   const suspend = async (tx, {operatorId, subjectId, reason, at}) => {
     if (subjectId === operatorId) {
@@ -66,7 +66,6 @@ export const addActs = (
     await tx.rows('UPDATE users SET suspended_at = NULL WHERE id = $1', [
       subjectId,
     ]);
-    tx.afterCommit(() => auction.readmitBidder(subjectId));
   };
 
   const record = async (

@@ -1,0 +1,38 @@
+import {LRUCache} from 'lru-cache';
+import {found} from '../core/refusal.js';
+
+const MOST_REMEMBERED = 5000;
+
+/** Finds `{showId, sellerId}` for an `{itemId}` or a `{showId}`. Neither ever changes, so each is read once. */
+export const createDirectory = db => {
+  const indexOn = statement =>
+    new LRUCache({
+      max: MOST_REMEMBERED,
+      ignoreFetchAbort: true,
+      fetchMethod: id => db.row(statement, [id]),
+    });
+  const items = indexOn(
+    'SELECT i.show_id, s.seller_id FROM items i JOIN shows s ON s.id = i.show_id WHERE i.id = $1',
+  );
+  const shows = indexOn(
+    'SELECT id AS show_id, seller_id FROM shows WHERE id = $1',
+  );
+  let line = Promise.resolve();
+
+  return {
+    known: itemId => items.get(itemId),
+
+    /** Reads at once, but answers in the order of asking, so that what came first is queued first. */
+    find({itemId, showId}) {
+      const lookup = itemId ? items.fetch(itemId) : shows.fetch(showId);
+      const entry = Promise.allSettled([line, lookup])
+        .then(() => lookup)
+        .then(found);
+      line = Promise.allSettled([entry]);
+      return entry;
+    },
+
+    /** Waits until all that has been asked so far is answered. */
+    caughtUp: () => line,
+  };
+};

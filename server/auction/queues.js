@@ -1,0 +1,65 @@
+import {createBatchQueue} from '../core/batches.js';
+import {createCommitter} from './commit.js';
+import {refuse} from './refusals.js';
+
+const MOST_IN_A_BATCH = 500;
+const MOST_WAITING = 10_000;
+
+const isAct = entry => entry.kind === 'act';
+
+/**
+ * One queue for each show, so that one order holds for all that can change a winner.
+ * Bids and maximums go in batches. Anything else is an act, with a transaction of its own.
+ */
+export const createQueues = ({db, clock, log, onCommit}) => {
+  const commit = createCommitter({db, clock, log});
+  const shows = new Map();
+
+  const release = showId => {
+    if (shows.get(showId)?.queue.size() === 0) {
+      shows.delete(showId);
+    }
+  };
+
+  const hold = showId => {
+    const held = {auction: undefined, queue: undefined};
+    held.queue = createBatchQueue({
+      most: MOST_IN_A_BATCH,
+      goesAlone: isAct,
+      async work(entries) {
+        const [first] = entries;
+        if (first.ready) {
+          await first.ready;
+        }
+        const {before, after, answers} = await (isAct(first)
+          ? commit.act(showId, first)
+          : commit.batch(showId, held.auction, entries));
+        held.auction = after;
+        onCommit(after, before);
+        return answers;
+      },
+      onIdle: () => held.auction?.lot || release(showId),
+    });
+    shows.set(showId, held);
+    return held;
+  };
+
+  return {
+    release,
+    showIds: () => [...shows.keys()],
+    depth: () =>
+      [...shows.values()].reduce((sum, {queue}) => sum + queue.size(), 0),
+
+    /** A full queue still takes acts, or a flood of bids could keep its lot from closing. */
+    add(showId, entry) {
+      const {queue} = shows.get(showId) ?? hold(showId);
+      if (queue.size() >= MOST_WAITING && !isAct(entry)) {
+        throw refuse('busy');
+      }
+      return queue.add(entry);
+    },
+
+    answeredBefore: (showId, time) =>
+      shows.get(showId)?.queue.answered(entry => entry.arrivedAt < time),
+  };
+};

@@ -1,0 +1,48 @@
+const MOST_IN_A_PACKET = 100;
+const MOST_IN_A_SNAPSHOT = 50;
+const MOST_REMOVALS = 1000;
+
+const newest = (removed, most) => `(
+  SELECT m.seq, m.removed, m.id, m.show_id, m.user_id, u.display_name, m.text, m.created_at
+  FROM chat_messages m JOIN users u ON u.id = m.user_id
+  WHERE m.show_id = $1 AND m.seq > $2 AND m.removed = ${removed}
+  ORDER BY m.seq DESC LIMIT ${most})`;
+
+const CHANGES = `${newest(false, MOST_IN_A_PACKET)} UNION ALL ${newest(true, MOST_REMOVALS)} ORDER BY seq`;
+
+/** The same list, unless it holds a message by someone whom the member has blocked. */
+export const visibleTo = ({hiddenIds}, messages) =>
+  hiddenIds && messages.some(({userId}) => hiddenIds.has(userId))
+    ? messages.filter(({userId}) => !hiddenIds.has(userId))
+    : messages;
+
+/** A room's recent chat. Of a burst too large for anyone to read, only the newest part is sent. */
+export const createChatWindow = ({db}, {showId, outbox}) => {
+  const chat = {
+    seq: 0,
+    messages: [],
+    /** Ends when the newest packet has reached the whole room. */
+    delivery: undefined,
+
+    async read() {
+      const rows = await db.rows(CHANGES, [showId, chat.seq]);
+      const messageIds = rows.filter(row => row.removed).map(row => row.id);
+      const posted = rows
+        .filter(row => !row.removed)
+        .map(({seq, removed, ...message}) => message);
+      chat.seq = rows.at(-1)?.seq ?? chat.seq;
+      chat.messages = [
+        ...chat.messages.filter(({id}) => !messageIds.includes(id)),
+        ...posted,
+      ].slice(-MOST_IN_A_SNAPSHOT);
+
+      if (messageIds.length > 0) {
+        outbox.send('chat:removed', () => ({showId, messageIds}));
+      }
+      if (posted.length > 0) {
+        chat.delivery = outbox.sendList('chat:message', posted, visibleTo);
+      }
+    },
+  };
+  return chat;
+};
