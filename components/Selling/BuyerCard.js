@@ -1,0 +1,82 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {LineTitle} from '../../assets/css/Results.styles';
+import Badge from '../Kit/Badge';
+import Button from '../Kit/Button';
+import Card from '../Kit/Card';
+import Divider from '../Kit/Divider';
+import Price from '../Kit/Price';
+import Stack from '../Kit/Stack';
+import Text from '../Kit/Text';
+import BuyerContact from './BuyerContact';
+import useSaleActions from './useSaleActions';
+
+const BuyerCard = ({show, row: {buyer, items, total}}) => {
+  const {t} = useTranslation();
+  const {complete, busy} = useSaleActions();
+  const unsettled = items.filter(item => !item.completedAt);
+
+  return (
+    <Card>
+      <BuyerContact show={show} buyer={buyer} items={items} total={total} />
+      <Divider />
+      {items.map(item => (
+        <Stack
+          key={item.id}
+          row
+          wrap
+          gap={2}
+          align="flex-start"
+          justify="flex-end">
+          <LineTitle>
+            <Text variant="label" weight="regular" numberOfLines={2}>
+              {item.title}
+            </Text>
+            {item.completedAt && (
+              <Badge
+                icon="checkmark-done"
+                tone="success"
+                label={t('selling.results.completed')}
+              />
+            )}
+          </LineTitle>
+          <Price
+            variant="label"
+            weight="medium"
+            amount={item.finalPrice}
+            currency={show.currency}
+          />
+        </Stack>
+      ))}
+      <Divider />
+      <Stack row wrap gap={2} justify="space-between">
+        <Text weight="semibold">
+          {t('selling.results.buyerTotal', {
+            lots: t('kit.lotCount', {count: items.length}),
+          })}
+        </Text>
+        <Price
+          variant="heading"
+          tone="brand"
+          amount={total}
+          currency={show.currency}
+        />
+      </Stack>
+      {unsettled.length > 0 && (
+        <Button
+          small
+          icon="checkmark-done"
+          label={t(
+            unsettled.length > 1
+              ? 'selling.results.completeAll'
+              : 'selling.results.complete',
+          )}
+          loading={busy}
+          onPress={() => complete(unsettled, buyer)}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default memo(BuyerCard);

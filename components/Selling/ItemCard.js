@@ -1,0 +1,88 @@
+import {isFrozen} from '@dallal/rules/shows';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ItemSlot} from '../../assets/css/ShowEditor.styles';
+import useFormat from '../../hooks/useFormat';
+import Badge from '../Kit/Badge';
+import Card from '../Kit/Card';
+import IconButton from '../Kit/IconButton';
+import Price from '../Kit/Price';
+import Stack from '../Kit/Stack';
+import StatusPill from '../Kit/StatusPill';
+import Text from '../Kit/Text';
+import PhotoRow from './PhotoRow';
+import {timerText} from './wording';
+
+const ItemCard = ({
+  item,
+  number,
+  currency,
+  arranging,
+  first,
+  last,
+  onEdit,
+  onOptions,
+  onShift,
+}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const pending = !isFrozen(item);
+  const terms = [
+    timerText(t, item.timerSec),
+    item.reservePrice &&
+      t('selling.items.reserve', {
+        amount: format.money(item.reservePrice, currency),
+      }),
+  ];
+  const arrow = (way, step, disabled) => (
+    <IconButton
+      icon={`chevron-${way}`}
+      tone="brand"
+      label={t(`selling.items.${way}`, {title: item.title})}
+      disabled={disabled}
+      onPress={() => onShift(item, step)}
+    />
+  );
+
+  return (
+    <ItemSlot>
+      <Card flush>
+        <PhotoRow
+          photoUrl={item.photoUrls[0]}
+          number={number}
+          title={item.title}
+          onPress={() => (pending && !arranging ? onEdit : onOptions)(item)}
+          onOptions={() => onOptions(item)}
+          trailing={
+            arranging &&
+            pending && (
+              <Stack gap={0}>
+                {arrow('up', -1, first)}
+                {arrow('down', 1, last)}
+              </Stack>
+            )
+          }>
+          <Price
+            variant="label"
+            tone="brand"
+            amount={item.startPrice}
+            currency={currency}
+          />
+          <Text variant="caption" tone="muted">
+            {terms.filter(Boolean).join(' · ')}
+          </Text>
+          {!pending && <StatusPill status={item.status} />}
+          {pending && item.callCount > 0 && (
+            <Badge
+              icon="star"
+              tone="warning"
+              label={t('selling.items.waiting', {count: item.callCount})}
+            />
+          )}
+        </PhotoRow>
+      </Card>
+    </ItemSlot>
+  );
+};
+
+export default memo(ItemCard);

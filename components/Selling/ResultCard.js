@@ -1,0 +1,103 @@
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Settlement} from '../../assets/css/Results.styles';
+import {WideButton} from '../../assets/css/ShowEditor.styles';
+import ActionSheet from '../Kit/ActionSheet';
+import Card from '../Kit/Card';
+import Stack from '../Kit/Stack';
+import BuyerContact from './BuyerContact';
+import OfferState from './OfferState';
+import Outcome from './Outcome';
+import PhotoRow from './PhotoRow';
+import RelistSheet from './RelistSheet';
+import useSaleActions from './useSaleActions';
+
+const ResultCard = ({show, row: result}) => {
+  const {t} = useTranslation();
+  const sale = useSaleActions();
+  const [choosing, setChoosing] = useState(false);
+  const [relisting, setRelisting] = useState(null);
+  const {title, winner, offer} = result;
+  const sold = result.status === 'sold' && !result.fellThrough;
+  const unsettled = sold && !result.completedAt;
+
+  const nextSteps = [
+    unsettled && {
+      label: t('selling.results.complete'),
+      icon: 'checkmark-done',
+      onPress: () => sale.complete([result], winner),
+    },
+    result.canOffer && {
+      label: t('selling.results.offer'),
+      icon: 'hand-right-outline',
+      onPress: () => sale.offer(result),
+    },
+    result.canRerun && {
+      label: t('selling.results.runAgain'),
+      icon: 'repeat',
+      variant: 'secondary',
+      onPress: () => setRelisting('rerun'),
+    },
+  ].filter(Boolean);
+
+  return (
+    <Card flush role="group" aria-label={title}>
+      <PhotoRow
+        photoUrl={result.photoUrls[0]}
+        number={result.position}
+        title={title}
+        onOptions={() => setChoosing(true)}>
+        <Outcome result={result} sold={sold} />
+      </PhotoRow>
+      {(sold || offer || nextSteps.length > 0) && (
+        <Settlement>
+          {offer && !(offer.status === 'accepted' && result.fellThrough) && (
+            <OfferState offer={offer} currency={result.currency} />
+          )}
+          {sold && <BuyerContact show={show} buyer={winner} items={[result]} />}
+          {nextSteps.length > 0 && (
+            <Stack row wrap gap={2}>
+              {nextSteps.map(step => (
+                <WideButton
+                  small
+                  key={step.icon}
+                  disabled={sale.busy}
+                  {...step}
+                />
+              ))}
+            </Stack>
+          )}
+        </Settlement>
+      )}
+      <ActionSheet
+        visible={choosing}
+        title={title}
+        onClose={() => setChoosing(false)}
+        actions={[
+          {
+            label: t('selling.items.copy'),
+            icon: 'copy-outline',
+            onPress: () => setRelisting('copy'),
+          },
+          unsettled && {
+            label: t('selling.results.fallThrough'),
+            hint: t('selling.results.fallThroughHint'),
+            icon: 'close-circle-outline',
+            destructive: true,
+            onPress: () => sale.fallThrough(result),
+          },
+        ]}
+      />
+      {relisting && (
+        <RelistSheet
+          kind={relisting}
+          show={show}
+          item={result}
+          onClose={() => setRelisting(null)}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default memo(ResultCard);

@@ -1,0 +1,79 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  useBuyersInfiniteQuery,
+  useResultsInfiniteQuery,
+  useTotalsQuery,
+} from '../../store/api/selling';
+import PagedList from '../Kit/PagedList';
+import Screen from '../Kit/Screen';
+import Segments from '../Kit/Segments';
+import BuyerCard from './BuyerCard';
+import ResultCard from './ResultCard';
+import Totals from './Totals';
+import WithShow from './WithShow';
+
+const FRESH = {refetchOnMountOrArgChange: true};
+
+const Results = ({route}) => {
+  const {t} = useTranslation();
+  const {showId} = route.params;
+  const [view, setView] = useState('byItem');
+  const totals = useTotalsQuery(showId, FRESH);
+  const views = {
+    byItem: {
+      query: useResultsInfiniteQuery(showId, FRESH),
+      icon: 'receipt-outline',
+      idOf: result => result.id,
+      RowCard: ResultCard,
+    },
+    byBuyer: {
+      query: useBuyersInfiniteQuery(showId, {
+        ...FRESH,
+        skip: view !== 'byBuyer',
+      }),
+      icon: 'people-outline',
+      idOf: ({buyer}) => buyer.id,
+      RowCard: BuyerCard,
+    },
+  };
+  const {query, icon, idOf, RowCard} = views[view];
+  const refetch = () => Promise.all([query.refetch(), totals.refetch()]);
+  const title = t('selling.results.title');
+
+  return (
+    <WithShow showId={showId} title={title}>
+      {show => (
+        <Screen title={title} subtitle={show.title}>
+          <Segments
+            value={view}
+            onChange={setView}
+            options={Object.keys(views).map(value => ({
+              value,
+              label: t(`selling.results.${value}.name`),
+            }))}
+          />
+          <PagedList
+            key={view}
+            query={{...query, refetch}}
+            keyExtractor={idOf}
+            renderItem={({item}) => <RowCard show={show} row={item} />}
+            header={
+              totals.currentData &&
+              show.items.length > 0 && (
+                <Totals showId={showId} totals={totals.currentData} />
+              )
+            }
+            empty={{
+              icon,
+              title: t(`selling.results.${view}.none`),
+              message: t(`selling.results.${view}.noneHint`),
+            }}
+          />
+        </Screen>
+      )}
+    </WithShow>
+  );
+};
+
+export default Results;

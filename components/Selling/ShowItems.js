@@ -1,0 +1,88 @@
+import {showAllows} from '@dallal/rules/shows';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {WideButton} from '../../assets/css/ShowEditor.styles';
+import useFormat from '../../hooks/useFormat';
+import ActionSheet from '../Kit/ActionSheet';
+import Button from '../Kit/Button';
+import Screen from '../Kit/Screen';
+import Stack from '../Kit/Stack';
+import EditorTabs from './EditorTabs';
+import ItemList from './ItemList';
+import ScheduleSheet from './ScheduleSheet';
+import useShowActions from './useShowActions';
+
+const ShowItems = ({show, onDetails, onRefresh}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  const toMyShows = () => navigation.popTo('Tabs', {screen: 'MyShows'});
+  const {start, resume, schedule, ...others} = useShowActions(show, {
+    enter: navigation.replace,
+    onSchedule: () => setSheet('schedule'),
+    onRemoved: toMyShows,
+  });
+  const onAir = start || resume;
+
+  return (
+    <Screen
+      title={show.title}
+      subtitle={
+        show.status === 'scheduled'
+          ? format.showTime(show)
+          : t(`kit.status.${show.status}`)
+      }
+      actions={[
+        {
+          icon: 'ellipsis-vertical',
+          label: t('kit.more'),
+          onPress: () => setSheet('options'),
+        },
+      ]}
+      footer={
+        onAir && (
+          <Stack gap={1}>
+            <Stack row wrap gap={2}>
+              {schedule && (
+                <WideButton small variant="secondary" {...schedule} />
+              )}
+              <WideButton small tone="live" {...onAir} />
+            </Stack>
+            {show.status === 'draft' && (
+              <Button
+                small
+                variant="ghost"
+                label={t('selling.show.keepDraft')}
+                onPress={toMyShows}
+              />
+            )}
+          </Stack>
+        )
+      }>
+      <EditorTabs show={show} value="items" onLeave={onDetails} />
+      <ItemList
+        show={show}
+        editable={showAllows(show, 'edit')}
+        onRefresh={onRefresh}
+      />
+      <ActionSheet
+        visible={sheet === 'options'}
+        title={show.title}
+        actions={Object.values(others)}
+        onClose={closeSheet}
+      />
+      {sheet === 'schedule' && (
+        <ScheduleSheet
+          show={show}
+          onClose={closeSheet}
+          onScheduled={toMyShows}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ShowItems;
