@@ -1,0 +1,98 @@
+import {reportForm} from '@dallal/rules/forms';
+import {LIMITS} from '@dallal/rules/limits';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Reason} from '../../assets/css/ReportSheet.styles';
+import {REPORT_REASONS} from '../../constants/reportReasons';
+import useToast from '../../hooks/useToast';
+import {useSendReportMutation} from '../../store/api/moderation';
+import Button from '../Kit/Button';
+import Icon from '../Kit/Icon';
+import Sheet from '../Kit/Sheet';
+import Stack from '../Kit/Stack';
+import Text from '../Kit/Text';
+import TextField from '../Kit/TextField';
+
+const OTHER = {key: 'other', icon: 'create-outline'};
+
+const ReportSheet = ({target, onClose}) => {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [chosen, setChosen] = useState(null);
+  const [sendReport, {isLoading}] = useSendReportMutation();
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(reportForm),
+    defaultValues: {...target, reason: ''},
+  });
+  const reasons = REPORT_REASONS.filter(({fits}) =>
+    fits.includes(target.targetType),
+  );
+
+  const send = async report => {
+    const {error} = await sendReport(report);
+    if (error) {
+      toast.refusal(error);
+    } else {
+      onClose();
+      toast.success(t('shell.report.thanks'));
+    }
+  };
+
+  return (
+    <Sheet
+      visible
+      title={t(`shell.report.title.${target.targetType}`)}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('shell.report.send')}
+          disabled={!chosen}
+          loading={isLoading}
+          onPress={
+            chosen === OTHER
+              ? handleSubmit(send)
+              : () => send({...target, reason: chosen.key})
+          }
+        />
+      }>
+      <Text tone="muted">{t('shell.report.intro')}</Text>
+      <Stack gap={2} role="radiogroup" aria-label={t('shell.report.reason')}>
+        {[...reasons, OTHER].map(reason => {
+          const checked = reason === chosen;
+          const tone = checked ? 'brand' : 'muted';
+          return (
+            <Reason
+              key={reason.key}
+              role="radio"
+              aria-checked={checked}
+              $checked={checked}
+              title={t(`shell.report.reasons.${reason.key}`)}
+              leading={<Icon name={reason.icon} tone={tone} />}
+              trailing={
+                <Icon
+                  name={checked ? 'radio-button-on' : 'radio-button-off'}
+                  tone={tone}
+                />
+              }
+              onPress={() => setChosen(reason)}
+            />
+          );
+        })}
+      </Stack>
+      {chosen === OTHER && (
+        <TextField
+          autoFocus
+          multiline
+          control={control}
+          name="reason"
+          label={t('shell.report.details')}
+          limit={LIMITS.reason}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+export default ReportSheet;

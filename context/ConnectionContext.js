@@ -1,0 +1,5 @@
+import {createContext, useContext} from 'react';
+
+export const ConnectionContext = createContext(null);
+
+export const useConnection = () => useContext(ConnectionContext);

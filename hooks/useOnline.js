@@ -1,0 +1,6 @@
+import {useSelector} from 'react-redux';
+import {selectOnline} from '../store/connection';
+
+const useOnline = () => useSelector(selectOnline);
+
+export default useOnline;

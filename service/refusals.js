@@ -1,0 +1,11 @@
+const UNANSWERED = {
+  network: 'The server did not answer',
+  offline: 'Not sent: there is no connection',
+  timeout: 'Sent, but not answered',
+};
+
+/** A failure on the phone's side, in the shape of the server's refusals. */
+export const refusal = code => ({error: UNANSWERED[code], code});
+
+export const endsSession = answer =>
+  answer?.code === 'unauthorized' || answer?.code === 'suspended';

@@ -1,0 +1,23 @@
+import {refusal} from '../../service/refusals';
+import {MAX_SCHEDULED} from '../../service/reminders';
+import {api, wholeListQuery} from './base';
+
+export const alertsApi = api.injectEndpoints({
+  endpoints: build => ({
+    remindedShows: wholeListQuery(build, {
+      url: '/me/reminders',
+      max: MAX_SCHEDULED,
+      providesTags: ['Reminders'],
+    }),
+    registerDevice: build.mutation({
+      queryFn: (arg, {extra: {services}}, extraOptions, baseQuery) =>
+        services.push.registerToken().then(
+          data => baseQuery({url: '/devices', method: 'post', data}),
+          () => ({error: refusal('network')}),
+        ),
+    }),
+  }),
+});
+
+export const registerDevice = () =>
+  alertsApi.endpoints.registerDevice.initiate(undefined, {track: false});

@@ -1,0 +1,57 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const signedOut = {token: null, user: null, notice: null};
+
+const session = createSlice({
+  name: 'session',
+  initialState: signedOut,
+  reducers: {
+    sessionStarted: (state, {payload: {token, user}}) => ({
+      ...signedOut,
+      token,
+      user,
+    }),
+    /** The payload, if any, is what Sign-in tells the user: {code, reason?}. */
+    sessionEnded: (state, {payload: notice = null}) => ({...signedOut, notice}),
+    userChanged: (state, {payload: user}) => {
+      // An answer can arrive after its user has signed out.
+      if (state.token && (state.user?.id ?? user.id) === user.id) {
+        state.user = {...state.user, ...user};
+      }
+    },
+    noticeRead: state => {
+      state.notice = null;
+    },
+  },
+  selectors: {
+    selectToken: state => state.token,
+    selectMe: state => state.user,
+    selectNotice: state => state.notice,
+    selectHasProfile: ({user}) => Boolean(user?.displayName && user.phone),
+  },
+});
+
+export const {sessionStarted, sessionEnded, userChanged, noticeRead} =
+  session.actions;
+export const {selectToken, selectMe, selectNotice, selectHasProfile} =
+  session.selectors;
+
+/** The phone forgets its user at once, whether or not the server is in reach. */
+export const signOut =
+  () =>
+  (dispatch, getState, {http}) => {
+    const told = http.post('/auth/sign-out', {});
+    dispatch(sessionEnded());
+    return Promise.allSettled([told]);
+  };
+
+// Not an endpoint: the server ends the session before it answers, and the end
+// of a session abandons every endpoint's call.
+export const deleteAccount =
+  () =>
+  async (dispatch, getState, {http}) => {
+    await http.delete('/me');
+    dispatch(sessionEnded({code: 'deleted'}));
+  };
+
+export default session.reducer;
