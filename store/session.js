@@ -19,9 +19,6 @@ const session = createSlice({
         state.user = {...state.user, ...user};
       }
     },
-    noticeRead: state => {
-      state.notice = null;
-    },
   },
   selectors: {
     selectToken: state => state.token,
@@ -31,8 +28,7 @@ const session = createSlice({
   },
 });
 
-export const {sessionStarted, sessionEnded, userChanged, noticeRead} =
-  session.actions;
+export const {sessionStarted, sessionEnded, userChanged} = session.actions;
 export const {selectToken, selectMe, selectNotice, selectHasProfile} =
   session.selectors;
 

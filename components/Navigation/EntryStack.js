@@ -1,6 +1,7 @@
 import useMe from '../../hooks/useMe';
 import ProfileSetup from '../Entry/ProfileSetup';
 import SignIn from '../Entry/SignIn';
+import SignInCode from '../Entry/SignInCode';
 import {Navigator, Screen, screenOptions} from './stack';
 
 const EntryStack = () => {
@@ -10,7 +11,10 @@ const EntryStack = () => {
       {me ? (
         <Screen name="ProfileSetup" component={ProfileSetup} />
       ) : (
-        <Screen name="SignIn" component={SignIn} />
+        <>
+          <Screen name="SignIn" component={SignIn} />
+          <Screen name="SignInCode" component={SignInCode} />
+        </>
       )}
     </Navigator>
   );

@@ -18,6 +18,10 @@ const moderationApi = api.injectEndpoints({
       max: LIMITS.blocks,
       providesTags: ['Blocks'],
     }),
+    blockPages: pagedQuery(build, {
+      query: () => ({url: '/me/blocks'}),
+      providesTags: ['Blocks'],
+    }),
     setBlocked: build.mutation({
       query: ({userId, blocked}) => ({
         url: `/users/${userId}/block`,
@@ -40,6 +44,13 @@ const moderationApi = api.injectEndpoints({
     saveMutedWords: build.mutation({
       query: words => ({url: '/me/muted-words', method: 'put', data: {words}}),
       invalidatesTags: ['MutedWords'],
+      // The whole list is sent each time, so the next edit must build on this one.
+      onQueryStarted: (words, {dispatch, queryFulfilled}) => {
+        const {undo} = dispatch(
+          api.util.updateQueryData('mutedWords', undefined, () => words),
+        );
+        queryFulfilled.catch(undo);
+      },
     }),
     openReports: operatorList(build, 'reports'),
     suspensions: operatorList(build, 'suspensions'),
@@ -54,6 +65,7 @@ const moderationApi = api.injectEndpoints({
 export const {
   useSendReportMutation,
   useBlockedUsersQuery,
+  useBlockPagesInfiniteQuery,
   useSetBlockedMutation,
   useMutedWordsQuery,
   useSaveMutedWordsMutation,

@@ -1,0 +1,16 @@
+import styled from 'styled-components/native';
+import Text from '../../components/Kit/Text';
+import {color, radius, space} from './tokens';
+
+export const WordPill = styled.View`
+  flex-direction: row;
+  align-items: center;
+  max-width: 100%;
+  padding-start: ${space(4)};
+  border-radius: ${radius('xl')};
+  background-color: ${color('sunken')};
+`;
+
+export const Word = styled(Text)`
+  flex-shrink: 1;
+`;

@@ -1,0 +1,27 @@
+import styled from 'styled-components/native';
+import {centered, size, space} from './tokens';
+
+export const Column = styled.View`
+  flex-grow: 1;
+  width: 100%;
+  max-width: 480px;
+  align-self: center;
+  gap: ${space(3)};
+`;
+
+// Takes the spare height, and so gives it back when the keyboard opens.
+export const Brand = styled.View`
+  ${centered}
+  flex-grow: 1;
+  gap: ${space(1)};
+`;
+
+export const Logo = styled.Image`
+  width: ${size(80)};
+  height: ${size(80)};
+`;
+
+export const Form = styled.View`
+  flex-grow: 1;
+  gap: ${space(3)};
+`;

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import useLanguage from '../../hooks/useLanguage';
+import useOpenPage from '../../hooks/useOpenPage';
+import Button from '../Kit/Button';
+import Card from '../Kit/Card';
+import ChipChoices from '../Kit/ChipChoices';
+import Field from '../Kit/Field';
+import Screen from '../Kit/Screen';
+import SelectField from '../Kit/SelectField';
+import Stack from '../Kit/Stack';
+import Text from '../Kit/Text';
+import ContactFields from '../Profile/ContactFields';
+import useCurrencyOptions from '../Profile/useCurrencyOptions';
+import useProfileForm from '../Profile/useProfileForm';
+import useSignOut from '../Profile/useSignOut';
+
+const ProfileSetup = () => {
+  const {t} = useTranslation();
+  const {control, save, isSaving} = useProfileForm();
+  const language = useLanguage();
+  const currencies = useCurrencyOptions();
+  const openPage = useOpenPage();
+  const signOut = useSignOut();
+
+  return (
+    <Screen
+      scroll
+      back={false}
+      title={t('entry.profile.title')}
+      subtitle={t('entry.profile.subtitle')}
+      actions={[
+        {icon: 'log-out-outline', label: t('me.signOut.row'), onPress: signOut},
+      ]}
+      footer={
+        <Button
+          label={t('entry.profile.save')}
+          loading={isSaving}
+          onPress={() => save()}
+        />
+      }>
+      <ContactFields control={control} />
+      <Card>
+        <Field label={language.label}>
+          <ChipChoices {...language} />
+        </Field>
+        <SelectField
+          control={control}
+          name="currency"
+          label={t('entry.profile.currency')}
+          hint={t('entry.profile.currencyHint')}
+          options={currencies}
+        />
+      </Card>
+      <Stack gap={0}>
+        <Text variant="caption" tone="muted" align="center">
+          {t('entry.profile.consent')}
+        </Text>
+        <Stack row wrap gap={0} justify="center">
+          {['terms', 'privacy'].map(page => (
+            <Button
+              key={page}
+              small
+              role="link"
+              variant="ghost"
+              label={t(`shell.pages.${page}`)}
+              onPress={() => openPage(page)}
+            />
+          ))}
+        </Stack>
+      </Stack>
+    </Screen>
+  );
+};
+
+export default ProfileSetup;

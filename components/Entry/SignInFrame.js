@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {Brand, Column, Form, Logo} from '../../assets/css/SignIn.styles';
+import logo from '../../assets/images/logo.png';
+import useLanguage from '../../hooks/useLanguage';
+import useRefusalText from '../../hooks/useRefusalText';
+import Banner from '../Kit/Banner';
+import Button from '../Kit/Button';
+import Screen from '../Kit/Screen';
+import Stack from '../Kit/Stack';
+import Text from '../Kit/Text';
+
+/** What both steps of signing in share. After a refusal, the button is Retry. */
+const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
+  const {t} = useTranslation();
+  const refusalText = useRefusalText();
+  const language = useLanguage();
+  const other = language.options.find(({value}) => value !== language.value);
+
+  return (
+    <Screen
+      bare
+      scroll
+      footer={
+        refusal ? (
+          <Stack gap={2}>
+            <Banner tone="danger" message={refusalText(refusal)} />
+            <Button label={t('kit.retry')} icon="refresh" onPress={onRetry} />
+          </Stack>
+        ) : (
+          <Button {...action} />
+        )
+      }>
+      <Stack row justify="flex-end">
+        <Button
+          small
+          variant="secondary"
+          icon="globe-outline"
+          label={other.label}
+          onPress={() => language.onChange(other.value)}
+        />
+      </Stack>
+      <Column>
+        <Brand>
+          <Logo source={logo} aria-hidden />
+          <Text
+            role="heading"
+            variant="display"
+            tone="brand"
+            align="center"
+            maxScale={1.3}>
+            {t('entry.name')}
+          </Text>
+          <Text tone="muted" align="center">
+            {t('entry.tagline')}
+          </Text>
+        </Brand>
+        <Form>{children}</Form>
+      </Column>
+    </Screen>
+  );
+};
+
+export default SignInFrame;

@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Verdict} from '../../assets/css/Reports.styles';
+import useFormat from '../../hooks/useFormat';
+import ActionSheet from '../Kit/ActionSheet';
+import Stack from '../Kit/Stack';
+import {ACT_LOOKS, TAKE_DOWN} from './acts';
+import SuspendSheet from './SuspendSheet';
+import useAct from './useAct';
+
+const CaseActions = ({target}) => {
+  const {t} = useTranslation();
+  const {act, askThenAct, isActing} = useAct(target);
+  const [isChoosing, setChoosing] = useState(false);
+  const [isSuspending, setSuspending] = useState(false);
+  const {subject, targetType} = target;
+  const name = useFormat().name(subject);
+  const takeDown = TAKE_DOWN[targetType];
+
+  // Suspending closes the report, which must not leave the message standing.
+  const suspend = async reason => {
+    if (await act('suspend', reason)) {
+      setSuspending(false);
+      if (targetType === 'message') {
+        await act(takeDown);
+      }
+    }
+  };
+
+  const choice = (action, onPress) => ({
+    label: t(`operator.${action}.label`),
+    icon: ACT_LOOKS[action].icon,
+    destructive: true,
+    onPress,
+  });
+  const choices = [
+    takeDown && choice(takeDown, () => askThenAct(takeDown)),
+    !subject.suspended &&
+      !subject.deleted &&
+      choice('suspend', () => setSuspending(true)),
+  ].filter(Boolean);
+
+  return (
+    <Stack row wrap gap={2}>
+      <Verdict
+        small
+        variant="outline"
+        tone="text"
+        label={t('operator.dismiss.label')}
+        disabled={isActing}
+        onPress={() => act('dismiss')}
+      />
+      {choices.length > 0 && (
+        <Verdict
+          small
+          variant="secondary"
+          tone="danger"
+          label={t('operator.decide')}
+          disabled={isActing}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      <ActionSheet
+        visible={isChoosing}
+        title={t('operator.about', {name})}
+        actions={choices}
+        onClose={() => setChoosing(false)}
+      />
+      {isSuspending && (
+        <SuspendSheet
+          name={name}
+          isSaving={isActing}
+          onSuspend={suspend}
+          onClose={() => setSuspending(false)}
+        />
+      )}
+    </Stack>
+  );
+};
+
+export default CaseActions;
