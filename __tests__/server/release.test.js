@@ -165,6 +165,7 @@ test('a code is not sent without TLS to a host that is not named as loopback', a
   });
   await assert.rejects(
     sender.send({to: 'plain@example.com', subject: 'Code', text: '123456'}),
+    {code: 'ETLS'},
   );
   assert.equal(smtp.inbox.codeFor('plain@example.com'), undefined);
 });

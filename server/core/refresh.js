@@ -11,6 +11,7 @@ export const createRefresh = ({sockets, clock, onStop}) => {
       sockets.io.to(rooms).emit('refresh', {topics});
     }
   };
+  const changedShows = new Set();
   let cancelLobbyNotice;
 
   sockets.on('lobby:join', {}, (_, {socket}) => socket.join(LOBBY));
@@ -21,10 +22,15 @@ export const createRefresh = ({sockets, clock, onStop}) => {
     users: (userIds, topics) => tell(userIds.map(userRoom), topics),
 
     /** Everyone who has a list of shows on screen. Changes that come together make one notice. */
-    lobby() {
+    lobby(showId) {
+      changedShows.add(showId);
       cancelLobbyNotice ??= clock.after(LOBBY_GATHER_MS, () => {
         cancelLobbyNotice = undefined;
-        tell([LOBBY], ['Shows', 'Show']);
+        tell(
+          [LOBBY],
+          ['Shows', ...Array.from(changedShows, id => ({type: 'Show', id}))],
+        );
+        changedShows.clear();
       });
     },
   };

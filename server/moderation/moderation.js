@@ -21,7 +21,7 @@ export const addModeration = (core, features) => {
 
   addReports(core, {tellOperators});
   addBlocks(core, features);
-  addMutedWords(core, features);
+  addMutedWords(core);
 
   http.register(async forOperators => {
     forOperators.addHook('onRequest', async ({user}) => {

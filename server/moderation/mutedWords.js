@@ -9,7 +9,7 @@ const distinct = words => [
   ...new Map(words.map(word => [foldText(word), word])).values(),
 ];
 
-export const addMutedWords = ({http, db}, {room}) => {
+export const addMutedWords = ({http, db}) => {
   http.get(
     '/me/muted-words',
     {
@@ -37,7 +37,6 @@ export const addMutedWords = ({http, db}, {room}) => {
         user.id,
         words,
       ]);
-      await room.filtersChanged(user.id);
       return {words};
     },
   );
