@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import useLobby from '../../hooks/useLobby';
-import {useRemindedShowsInfiniteQuery} from '../../store/api/browse';
+import {useReminderPagesInfiniteQuery} from '../../store/api/browse';
 import PagedList from '../Kit/PagedList';
 import Screen from '../Kit/Screen';
 import ReminderRow from './ReminderRow';
 
 const Reminders = ({navigation}) => {
   const {t} = useTranslation();
-  const query = useRemindedShowsInfiniteQuery();
+  const query = useReminderPagesInfiniteQuery();
   useLobby();
 
   return (

@@ -66,7 +66,7 @@ const browseApi = api.injectEndpoints({
       query: id => ({url: `/sellers/${id}/ratings`}),
       providesTags: ['Seller'],
     }),
-    remindedShows: pagedQuery(build, {
+    reminderPages: pagedQuery(build, {
       query: () => ({url: '/me/reminders'}),
       providesTags: ['Reminders', 'Shows'],
     }),
@@ -111,7 +111,7 @@ export const {
   useSellerQuery,
   useSellerShowsInfiniteQuery,
   useSellerRatingsInfiniteQuery,
-  useRemindedShowsInfiniteQuery,
+  useReminderPagesInfiniteQuery,
   useFollowedSellersInfiniteQuery,
   useSetFollowMutation,
   useSetReminderMutation,
