@@ -4,16 +4,34 @@ const LETTER = '[\\p{L}\\p{N}]';
 const STARTS_WITH_LETTER = new RegExp(`^${LETTER}`, 'u');
 const ENDS_WITH_LETTER = new RegExp(`${LETTER}$`, 'u');
 // Arabic joins "and", "so", "with", "like", "for" and "the" to the front of a word.
-const JOINED_PREFIXES = '[وف]?(?:لل|[بكل]?(?:ال)?)';
+const BEFORE_A_WORD = new RegExp(
+  `(?<!${LETTER})[وف]?(?:لل|[بكل]?(?:ال)?)$`,
+  'u',
+);
+const NEARBY = 6;
 
-const patternOf = word =>
-  (STARTS_WITH_LETTER.test(word) ? `(?<!${LETTER})${JOINED_PREFIXES}` : '') +
-  word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&') +
-  (ENDS_WITH_LETTER.test(word) ? `(?!${LETTER})` : '');
+const standsAlone = (text, word, at) => {
+  const before = text.slice(Math.max(0, at - NEARBY), at);
+  const after = text.slice(at + word.length);
+  return (
+    !(ENDS_WITH_LETTER.test(word) && STARTS_WITH_LETTER.test(after)) &&
+    (!STARTS_WITH_LETTER.test(word) || BEFORE_A_WORD.test(before))
+  );
+};
+
+const holdsWord = (text, word) => {
+  let at = text.indexOf(word);
+  while (at >= 0 && !standsAlone(text, word, at)) {
+    at = text.indexOf(word, at + 1);
+  }
+  return at >= 0;
+};
 
 /** Gives a test of whether a text holds one of `words`, whole, however either is spelled. */
 export const mutedWordTest = words => {
-  const patterns = words.map(foldText).filter(Boolean).map(patternOf);
-  const anyWord = new RegExp(patterns.join('|'), 'u');
-  return text => patterns.length > 0 && anyWord.test(foldText(text));
+  const foldedWords = words.map(foldText).filter(Boolean);
+  return text => {
+    const folded = foldText(text);
+    return foldedWords.some(word => holdsWord(folded, word));
+  };
 };

@@ -7,14 +7,14 @@ import {until} from './waiting.js';
 export const OK = {ok: true};
 
 /** A second process on the same database, with the same time. */
-export const startPeer = (server, environment) =>
+export const startPeer = (server, options) =>
   startServer({
     clock: server.clock,
     environment: {
       DATABASE_URL: server.settings.databaseUrl,
       MEDIA_DIR: server.settings.mediaDir,
-      ...environment,
     },
+    ...options,
   });
 
 /** Connects a user to `server` and joins the show. Gives the user and their socket as one. */

@@ -51,6 +51,7 @@ const RULES = {
     LEFT JOIN allowances a ON a.item_id = l.id AND a.user_id = m.user_id
     WHERE l.status IN ('open', 'sold', 'unsold') AND (
       (m.user_id IS DISTINCT FROM l.top_bidder_id
+        AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = l.seller_id AND blocked_id = m.user_id)
         AND least(m.amount, a.amount) >= coalesce(l.top_amount + l.step, l.start_price))
       OR EXISTS (SELECT FROM bids WHERE item_id = l.id AND accepted AND voided_at IS NULL
                  AND automatic AND bidder_id = m.user_id AND amount > m.amount))`,

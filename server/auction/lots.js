@@ -71,7 +71,7 @@ export const createLotActs = ({alerts, refresh}) => {
       [show.id, new Date(turn.now)],
     );
     turn.tx.afterCommit(() => {
-      refresh.lobby();
+      refresh.lobby(show.id);
       refresh.users([show.sellerId], ['MyShows', 'Results', 'Show']);
     });
   };

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {after, test} from 'node:test';
+import {
+  createEngines,
+  insertShow,
+  losingReplies,
+  openBareDatabase,
+} from '../support/engines.js';
+
+const db = await openBareDatabase();
+after(db.close);
+
+const openLot = async () => {
+  const fault = {replies: 0};
+  const {
+    engines: [engine],
+    from,
+  } = createEngines(losingReplies(db, () => fault.replies-- > 0));
+  const {
+    seller,
+    buyers,
+    itemIds: [itemId],
+  } = await insertShow(db);
+  await engine.openLot({itemId}, from(seller));
+  const accepted = async () =>
+    (
+      await db.rows(
+        'SELECT amount FROM bids WHERE item_id = $1 AND accepted ORDER BY seq',
+        [itemId],
+      )
+    ).map(bid => Number(bid.amount));
+  return {
+    engine,
+    itemId,
+    fault,
+    accepted,
+    host: from(seller),
+    amal: from(buyers[0]),
+    badr: from(buyers[1]),
+  };
+};
+
+test('a bid whose commit goes unanswered is found, told "yes" and stored once', async () => {
+  const {engine, itemId, fault, accepted, amal, badr} = await openLot();
+  await engine.setMaximum({itemId, amount: 200}, badr);
+  fault.replies = 1;
+  assert.deepEqual(await engine.placeBid({itemId, amount: 150}, amal), {
+    ok: true,
+  });
+  assert.deepEqual(await accepted(), [100, 150, 155]);
+});
+
+test('while the database stays silent a bid is in doubt, never refused, and a check later tells the truth', async () => {
+  const {engine, itemId, fault, accepted, amal, badr} = await openLot();
+  const bid = {itemId, amount: 150, bidId: randomUUID()};
+  fault.replies = Infinity;
+  assert.equal((await engine.placeBid(bid, amal)).code, 'bid_unconfirmed');
+  assert.equal((await engine.checkBid(bid, amal)).code, 'bid_unconfirmed');
+  fault.replies = 0;
+  assert.equal(
+    (await engine.placeBid({itemId, amount: 100}, badr)).min,
+    '155.000',
+  );
+  assert.deepEqual(await engine.checkBid(bid, amal), {ok: true});
+  assert.deepEqual(await accepted(), [150]);
+});
+
+test('a maximum whose commit goes unanswered is told "yes", even though it was outbid at once', async () => {
+  const {engine, itemId, fault, accepted, amal, badr} = await openLot();
+  await engine.setMaximum({itemId, amount: 200}, amal);
+  fault.replies = 1;
+  assert.deepEqual(await engine.setMaximum({itemId, amount: 180}, badr), {
+    ok: true,
+  });
+  assert.deepEqual(await accepted(), [100, 180, 185]);
+});
+
+test('a full queue refuses new bids, leaves a check in doubt, and still lets the lot close', async () => {
+  const {engine, itemId, accepted, host, amal} = await openLot();
+  const answers = Array.from({length: 10_001}, () =>
+    engine.placeBid({itemId, amount: 100}, amal),
+  );
+  const check = engine.checkBid(
+    {itemId, amount: 100, bidId: randomUUID()},
+    amal,
+  );
+  await engine.closeLot({itemId}, host);
+  assert.deepEqual(
+    (await Promise.all([...answers.slice(-2), check])).map(({code}) => code),
+    ['below_minimum', 'busy', 'bid_unconfirmed'],
+  );
+  assert.deepEqual(await accepted(), [100]);
+});

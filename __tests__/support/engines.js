@@ -1,0 +1,86 @@
+import {administer, createThrowawayDatabase} from '../../dev/database.js';
+import {openAuctionDatabase} from '../../server/auction/auction.js';
+import {createEngine} from '../../server/auction/engine.js';
+import {migrate} from '../../server/db/migrate.js';
+
+export const LOST_REPLY = new Error('Connection terminated unexpectedly');
+
+const nothing = () => {};
+
+/** A migrated database with the auction's own pool, and no server around it. */
+export const openBareDatabase = async () => {
+  const {name, url, drop} = await createThrowawayDatabase();
+  const log = {debug: nothing, warn: nothing};
+  // PostgreSQL itself never crashes in these tests, so they need not wait for its disk.
+  await administer(`ALTER DATABASE ${name} SET synchronous_commit = off`);
+  await migrate(url, log);
+  const db = openAuctionDatabase({settings: {databaseUrl: url}, log});
+  return {...db, close: () => db.close().then(drop)};
+};
+
+/** A live KWD show with a step of 5, whose items start at 100. Gives `{showId, seller, buyers, itemIds}`. */
+export const insertShow = async (db, {buyers = 4, reserves = [null]} = {}) => {
+  const {users, ...ids} = await db.row(
+    {
+      name: 'insert_show',
+      text: `
+        WITH people AS (INSERT INTO users (display_name) SELECT 'User ' || n FROM generate_series(0, $1) n RETURNING id),
+        show AS (
+          INSERT INTO shows (seller_id, title, categories, currency, status, started_at, quick_bids)
+          SELECT id, 'Watches', '{Watches}', 'KWD', 'live', now(), '{5.000}' FROM people LIMIT 1 RETURNING id
+        ),
+        lots AS (
+          INSERT INTO items (show_id, position, title, photo_urls, start_price, reserve_price)
+          SELECT show.id, n, 'Watch', '{}', 100.000, reserve
+          FROM show, unnest($2::numeric[]) WITH ORDINALITY r (reserve, n) RETURNING id
+        )
+        SELECT id AS show_id, ARRAY(SELECT id FROM people) AS users, ARRAY(SELECT id FROM lots) AS item_ids FROM show`,
+    },
+    [buyers, reserves],
+  );
+  const [seller, ...rest] = users.map(id => ({id}));
+  return {...ids, seller, buyers: rest};
+};
+
+/** The same database, except that each call's work is done and its reply lost whenever `loses()` says so. */
+export const losingReplies = (db, loses) => {
+  const lossy =
+    call =>
+    async (...args) => {
+      const reply = await call(...args);
+      if (loses()) {
+        throw LOST_REPLY;
+      }
+      return reply;
+    };
+  return {row: lossy(db.row), transaction: lossy(db.transaction)};
+};
+
+/** Two engines on one database, as two processes would have, and a clock that moves only by hand. */
+export const createEngines = db => {
+  const time = {now: Date.UTC(2027, 2, 1)};
+  const soldItemIds = [];
+  const failures = [];
+  const engines = [0, 1].map(own =>
+    createEngine({
+      db,
+      clock: {now: () => time.now},
+      log: {warn: ({err}) => err === LOST_REPLY || failures.push(err)},
+      alerts: {
+        lotOpened: nothing,
+        lotSold: (tx, itemId) => tx.afterCommit(() => soldItemIds.push(itemId)),
+      },
+      refresh: {users: nothing, lobby: nothing},
+      lastCall: (showId, before) =>
+        engines[1 - own].answeredBefore(showId, before),
+      onCommit: nothing,
+    }),
+  );
+  return {
+    engines,
+    time,
+    soldItemIds,
+    failures,
+    from: user => ({user, arrivedAt: time.now}),
+  };
+};
