@@ -11,6 +11,9 @@ const MOST_BYTES = LIMITS.photoMegabytes * 1024 * 1024;
 
 /** Streams the upload to a temporary file, which the plugin removes after the reply. */
 const receive = async request => {
+  if (!request.isMultipart()) {
+    throw refuse('photo_missing');
+  }
   if (request.headers['content-length'] > MOST_BYTES + LIMITS.jsonBytes) {
     throw refuse('photo_too_large');
   }
