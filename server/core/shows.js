@@ -1,6 +1,7 @@
 import * as field from '@dallal/rules/fields';
 import {SHOW_STATUSES} from '@dallal/rules/shows';
 import {z} from 'zod';
+import {Item, ITEM_COLUMNS} from './items.js';
 import {found, refuse} from './refusal.js';
 import {Person, personJson} from './shapes.js';
 
@@ -37,6 +38,20 @@ export const Seller = RatedPerson.extend({
   blocked: z.boolean(),
   createdAt: text,
 });
+
+/** An item as its seller sees it. `rerun` says that it has been put in a show again. */
+export const OwnItem = Item.extend({
+  reservePrice: text.nullable(),
+  callCount: z.int(),
+  fellThrough: z.boolean(),
+  rerun: z.boolean(),
+});
+
+const AFTERMATH = `i.fell_through_at IS NOT NULL AS fell_through,
+  (SELECT true FROM items again WHERE again.rerun_of = i.id) IS NOT NULL AS rerun`;
+
+export const OWN_ITEM_COLUMNS = `${ITEM_COLUMNS}, ${AFTERMATH}, i.reserve_price,
+  (SELECT count(*) FROM calls WHERE item_id = i.id) AS call_count`;
 
 /** A show's `turn` in a cursor. */
 export const turnKey = z.string().regex(/^-?\d{1,15}$/);
@@ -88,7 +103,7 @@ export const lockItem = async (tx, itemId) => {
   );
   const show = await lockShow(tx, showId);
   const item = await tx.row(
-    'SELECT *, fell_through_at IS NOT NULL AS fell_through FROM items WHERE id = $1 FOR NO KEY UPDATE',
+    `SELECT *, ${AFTERMATH} FROM items i WHERE id = $1 FOR NO KEY UPDATE`,
     [itemId],
   );
   return {show, item: found(item)};

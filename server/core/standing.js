@@ -4,16 +4,33 @@ import {refuse} from './refusal.js';
 export const inGoodStanding = alias =>
   `(${alias}.deleted_at IS NULL AND ${alias}.suspended_at IS NULL)`;
 
-/**
- * Keeps the caller's account from being deleted or suspended until the transaction ends, so
- * that what it writes is never missed by the clearing up. Take it before any other lock.
- */
-export const holdAccount = async (tx, user) => {
+/** SQL for whether neither of two users has blocked the other. */
+export const onSpeakingTerms = (one, other) =>
+  [
+    [one, other],
+    [other, one],
+  ]
+    .map(
+      ([blocker, blocked]) =>
+        `NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${blocker} AND blocked_id = ${blocked})`,
+    )
+    .join(' AND ');
+
+const accountLock = strength => async (tx, user) => {
   const account = await tx.row(
-    `SELECT true FROM users u WHERE id = $1 AND ${inGoodStanding('u')} FOR NO KEY UPDATE`,
+    `SELECT true FROM users u WHERE id = $1 AND ${inGoodStanding('u')} FOR ${strength}`,
     [user.id],
   );
   if (!account) {
     throw refuse('unauthorized');
   }
 };
+
+/**
+ * Makes a deletion of the caller's account wait for this transaction, so that its clearing up
+ * misses nothing written here. Take it before any other lock.
+ */
+export const holdAccount = accountLock('KEY SHARE');
+
+/** The same, and a suspension and the caller's other such requests wait too. */
+export const lockAccount = accountLock('NO KEY UPDATE');

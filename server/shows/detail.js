@@ -1,18 +1,19 @@
 import {showAllows} from '@dallal/rules/shows';
-import {toDecimal, toMinor} from '@dallal/rules/money';
+import {toDecimal} from '@dallal/rules/money';
 import {z} from 'zod';
 import {publicOrigin} from '../core/http.js';
 import {Item, ITEM_COLUMNS} from '../core/items.js';
-import {seenBy, Show, SHOW_COLUMNS} from '../core/shows.js';
+import {
+  hasBlocked,
+  OWN_ITEM_COLUMNS,
+  OwnItem,
+  seenBy,
+  Show,
+  SHOW_COLUMNS,
+} from '../core/shows.js';
 
 const amount = z.string().nullable();
 
-export const OwnItem = Item.extend({
-  reservePrice: amount,
-  callCount: z.int(),
-  fellThrough: z.boolean(),
-  rerun: z.boolean(),
-});
 const BuyersItem = Item.extend({myMaximum: amount, called: z.boolean()});
 
 export const ShowDetail = Show.extend({
@@ -22,17 +23,12 @@ export const ShowDetail = Show.extend({
   spent: z.string(),
 });
 
-export const OWN_ITEM_COLUMNS = `${ITEM_COLUMNS}, i.reserve_price, i.fell_through_at IS NOT NULL AS fell_through,
-  (SELECT count(*) FROM calls WHERE item_id = i.id) AS call_count,
-  (SELECT true FROM items again WHERE again.rerun_of = i.id) IS NOT NULL AS rerun`;
-
 const readSellersPart = async (db, show) => ({
   items: await db.rows(
     `SELECT ${OWN_ITEM_COLUMNS} FROM items i WHERE show_id = $1 ORDER BY position`,
     [show.id],
   ),
   budget: null,
-  spent: '0',
 });
 
 const readBuyersPart = async (db, show, user) => ({
@@ -45,7 +41,7 @@ const readBuyersPart = async (db, show, user) => ({
   ),
   ...(await db.row(
     `SELECT (SELECT amount FROM budgets WHERE show_id = $1 AND user_id = $2) AS budget,
-       coalesce(sum(final_price) FILTER (WHERE winner_id = $2 AND fell_through_at IS NULL), 0) AS spent
+       sum(final_price) FILTER (WHERE winner_id = $2 AND fell_through_at IS NULL) AS spent
      FROM items WHERE show_id = $1`,
     [show.id, user.id],
   )),
@@ -58,10 +54,10 @@ export const readDetail = async ({db, settings}, request, showId) => {
   const {user} = request;
   const show = seenBy(
     user,
-    await db.row(`SELECT ${SHOW_COLUMNS} FROM shows s WHERE s.id = $2`, [
-      user.id,
-      showId,
-    ]),
+    await db.row(
+      `SELECT ${SHOW_COLUMNS} FROM shows s WHERE s.id = $2 AND NOT ${hasBlocked('s.seller_id')}`,
+      [user.id, showId],
+    ),
   );
   const readPart = show.sellerId === user.id ? readSellersPart : readBuyersPart;
   const {items, budget, spent} = await readPart(db, show, user);
@@ -69,7 +65,7 @@ export const readDetail = async ({db, settings}, request, showId) => {
     ...show,
     items,
     budget,
-    spent: toDecimal(toMinor(spent, show.currency), show.currency),
+    spent: spent ?? toDecimal(0, show.currency),
     shareUrl: showAllows(show, 'share')
       ? publicOrigin(settings, request) + sharePath(show)
       : null,

@@ -9,7 +9,7 @@ import {z} from 'zod';
 import {check, requireProfile} from '../core/refusal.js';
 import {byId} from '../core/shapes.js';
 import {lockShow, ownedBy} from '../core/shows.js';
-import {holdAccount} from '../core/standing.js';
+import {lockAccount} from '../core/standing.js';
 import {readDetail, ShowDetail} from './detail.js';
 import {CHOSEN_ID, lockOwnShow} from './guards.js';
 import {copyItems} from './lineup.js';
@@ -102,7 +102,7 @@ export const addEditing = (core, {photos, announce}) => {
     const id = body?.id ?? randomUUID();
     requireProfile(user);
     await db.transaction(async tx => {
-      await holdAccount(tx, user);
+      await lockAccount(tx, user);
       if (
         !(await tx.row(
           'SELECT true FROM shows WHERE id = $1 AND seller_id = $2',

@@ -5,9 +5,8 @@ import {isFrozen, isLeftOver} from '@dallal/rules/shows';
 import {z} from 'zod';
 import {check} from '../core/refusal.js';
 import {byId, DONE, Done} from '../core/shapes.js';
-import {lockItem, ownedBy} from '../core/shows.js';
-import {holdAccount} from '../core/standing.js';
-import {OwnItem} from './detail.js';
+import {lockItem, ownedBy, OwnItem} from '../core/shows.js';
+import {lockAccount} from '../core/standing.js';
 import {allowing, CHOSEN_ID, lockOwnShow} from './guards.js';
 import {
   alreadyAdded,
@@ -38,10 +37,7 @@ const lockPendingItem = async (tx, user, itemId) => {
   return {show, item};
 };
 
-export const addItems = (
-  {http, db, clock, refresh},
-  {photos, alerts, announce},
-) => {
+export const addItems = ({http, db, clock}, {photos, alerts, announce}) => {
   const lineupChanged = async (tx, show) => {
     announce(tx, show);
     if (show.status === 'live') {
@@ -54,20 +50,22 @@ export const addItems = (
     if (!isLeftOver(item)) {
       throw refuse('not_left_over');
     }
-    const {rerun, offered} = await tx.row(
-      `SELECT EXISTS (SELECT FROM items WHERE rerun_of = $1) AS rerun,
-         EXISTS (SELECT FROM offers WHERE item_id = $1 AND status = 'open' AND expires_at > $2) AS offered`,
+    if (item.rerun) {
+      throw refuse('already_rerun');
+    }
+    const offered = await tx.row(
+      "SELECT true FROM offers WHERE item_id = $1 AND status = 'open' AND expires_at > $2",
       [item.id, new Date(clock.now())],
     );
-    if (rerun || offered) {
-      throw refuse(rerun ? 'already_rerun' : 'offer_pending');
+    if (offered) {
+      throw refuse('offer_pending');
     }
   };
 
   const copyItem = ({user, params, body}, {rerun}) =>
     db.transaction(async tx => {
       // Also keeps two copies in opposite directions from each locking one of the shows.
-      await holdAccount(tx, user);
+      await lockAccount(tx, user);
       const {show: source, item} = await lockItem(tx, params.id);
       ownedBy(user, source);
       const target = await lockOwnShow(tx, user, body.showId, 'edit');
@@ -80,7 +78,6 @@ export const addItems = (
       }
       if (rerun) {
         await requireLeftOver(tx, item);
-        tx.afterCommit(() => refresh.users([user.id], ['Results']));
       }
       announce(tx, target);
       return appendItem(tx, target, item, {

@@ -4,13 +4,16 @@ import {z} from 'zod';
 import {invalidFields} from '../core/refusal.js';
 import {byId, DONE, Done} from '../core/shapes.js';
 import {lockShow, ownedBy} from '../core/shows.js';
-import {holdAccount} from '../core/standing.js';
+import {lockAccount} from '../core/standing.js';
 import {readDetail, ShowDetail} from './detail.js';
 import {allowing, lockOwnShow} from './guards.js';
 import {refuse} from './refusals.js';
 
 /** Scheduling, starting and cancelling. Ending a show settles its open lot, so that is the auction's. */
-export const addLifecycle = (core, {alerts, auction, announce}) => {
+export const addLifecycle = (
+  core,
+  {alerts, auction, announce, refreshReminders},
+) => {
   const {http, db, clock, jobs} = core;
 
   const cancel = async (tx, show) => {
@@ -21,6 +24,7 @@ export const addLifecycle = (core, {alerts, auction, announce}) => {
       show.id,
     ]);
     await alerts.showCancelled(tx, show);
+    await refreshReminders(tx, show);
     announce(tx, show);
   };
 
@@ -47,7 +51,7 @@ export const addLifecycle = (core, {alerts, auction, announce}) => {
       const {user, params, body} = request;
       const at = Date.parse(body.scheduledAt);
       await db.transaction(async tx => {
-        await holdAccount(tx, user);
+        await lockAccount(tx, user);
         const before = await lockOwnShow(tx, user, params.id, 'schedule');
         if (at === Date.parse(before.scheduledAt)) {
           return;
@@ -67,6 +71,7 @@ export const addLifecycle = (core, {alerts, auction, announce}) => {
           {runAt: lapseTime(show), key: `lapse:${show.id}`},
         );
         await alerts.showScheduled(tx, show);
+        await refreshReminders(tx, show);
         announce(tx, show);
       });
       return readDetail(core, request, params.id);
@@ -85,7 +90,7 @@ export const addLifecycle = (core, {alerts, auction, announce}) => {
     async request => {
       const {user, params} = request;
       await db.transaction(async tx => {
-        await holdAccount(tx, user);
+        await lockAccount(tx, user);
         const before = ownedBy(user, await lockShow(tx, params.id));
         if (before.status === 'live') {
           return;
@@ -103,6 +108,7 @@ export const addLifecycle = (core, {alerts, auction, announce}) => {
           [before.id, new Date(clock.now())],
         );
         await alerts.showStarted(tx, show);
+        await refreshReminders(tx, show);
         announce(tx, show);
         tx.afterCommit(() => auction.showStarted(show.id));
       });
@@ -121,12 +127,12 @@ export const addLifecycle = (core, {alerts, auction, announce}) => {
     },
     ({user, params}) =>
       db.transaction(async tx => {
-        const show = await lockOwnShow(tx, user, params.id, 'delete');
+        const show = ownedBy(user, await lockShow(tx, params.id));
         if (show.status === 'draft') {
           await tx.rows('DELETE FROM shows WHERE id = $1', [show.id]);
           announce(tx, show);
-        } else {
-          await cancel(tx, show);
+        } else if (show.status !== 'cancelled') {
+          await cancel(tx, allowing('delete', show));
         }
         return DONE;
       }),

@@ -1,25 +1,36 @@
 import {addEditing} from './editing.js';
+import {addInterests, eraseInterests} from './interests.js';
 import {addItems} from './items.js';
 import {addLifecycle} from './lifecycle.js';
 import {addLists} from './lists.js';
+import {createNotices} from './notices.js';
+import {addSellers} from './sellers.js';
+import {addSharePage} from './share.js';
 
 export const addShows = (core, {photos, alerts, auction}) => {
-  const {refresh, sockets} = core;
-
-  /** After the commit, tells each phone that has the show on screen to read it again. */
-  const announce = (tx, show) =>
-    tx.afterCommit(() => {
-      refresh.users([show.sellerId], ['MyShows', 'Show']);
-      if (show.status !== 'draft') {
-        refresh.lobby();
-        sockets.io.to(`show:${show.id}`).emit('refresh', {topics: ['Show']});
-      }
-    });
+  const {announce, refreshReminders} = createNotices(core);
 
   addLists(core);
+  addSellers(core);
+  addInterests(core);
+  addSharePage(core);
   addEditing(core, {photos, announce});
   addItems(core, {photos, alerts, announce});
-  const {stop} = addLifecycle(core, {alerts, auction, announce});
+  const {stop} = addLifecycle(core, {
+    alerts,
+    auction,
+    announce,
+    refreshReminders,
+  });
 
-  return {stop, eraseUser() {}};
+  return {
+    stop,
+    async eraseUser(tx, userId) {
+      await eraseInterests(tx, userId);
+      await tx.rows(
+        "DELETE FROM shows WHERE seller_id = $1 AND status = 'draft'",
+        [userId],
+      );
+    },
+  };
 };
