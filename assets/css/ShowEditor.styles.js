@@ -30,6 +30,12 @@ export const ItemSlot = styled.View`
   padding-bottom: ${space(2)};
 `;
 
+export const Terms = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  column-gap: ${space(2.5)};
+`;
+
 export const Days = styled.View`
   flex-direction: row;
   padding: 0 ${space(1)};

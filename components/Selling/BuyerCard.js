@@ -28,6 +28,9 @@ const BuyerCard = ({show, row: {buyer, items, total}}) => {
           gap={2}
           align="flex-start"
           justify="flex-end">
+          <Text variant="label" tone="muted">
+            {String(item.position)}
+          </Text>
           <LineTitle>
             <Text variant="label" weight="regular" numberOfLines={2}>
               {item.title}

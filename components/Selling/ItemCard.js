@@ -1,10 +1,12 @@
 import {isFrozen} from '@dallal/rules/shows';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ItemSlot} from '../../assets/css/ShowEditor.styles';
+import {Label} from '../../assets/css/Kit/Controls.styles';
+import {ItemSlot, Terms} from '../../assets/css/ShowEditor.styles';
 import useFormat from '../../hooks/useFormat';
 import Badge from '../Kit/Badge';
 import Card from '../Kit/Card';
+import Icon from '../Kit/Icon';
 import IconButton from '../Kit/IconButton';
 import Price from '../Kit/Price';
 import Stack from '../Kit/Stack';
@@ -15,7 +17,6 @@ import {timerText} from './wording';
 
 const ItemCard = ({
   item,
-  number,
   currency,
   arranging,
   first,
@@ -27,13 +28,6 @@ const ItemCard = ({
   const {t} = useTranslation();
   const format = useFormat();
   const pending = !isFrozen(item);
-  const terms = [
-    timerText(t, item.timerSec),
-    item.reservePrice &&
-      t('selling.items.reserve', {
-        amount: format.money(item.reservePrice, currency),
-      }),
-  ];
   const arrow = (way, step, disabled) => (
     <IconButton
       icon={`chevron-${way}`}
@@ -49,7 +43,7 @@ const ItemCard = ({
       <Card flush>
         <PhotoRow
           photoUrl={item.photoUrls[0]}
-          number={number}
+          number={item.position}
           title={item.title}
           onPress={() => (pending && !arranging ? onEdit : onOptions)(item)}
           onOptions={() => onOptions(item)}
@@ -68,9 +62,21 @@ const ItemCard = ({
             amount={item.startPrice}
             currency={currency}
           />
-          <Text variant="caption" tone="muted">
-            {terms.filter(Boolean).join(' · ')}
-          </Text>
+          <Terms>
+            <Stack row gap={1}>
+              <Icon name="timer-outline" size={14} tone="muted" />
+              <Text variant="caption" tone="muted">
+                {timerText(t, item.timerSec)}
+              </Text>
+            </Stack>
+            {item.reservePrice && (
+              <Label variant="caption" tone="muted">
+                {t('selling.items.reserve', {
+                  amount: format.money(item.reservePrice, currency),
+                })}
+              </Label>
+            )}
+          </Terms>
           {!pending && <StatusPill status={item.status} />}
           {pending && item.callCount > 0 && (
             <Badge

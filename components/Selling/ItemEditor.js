@@ -8,16 +8,19 @@ import WithShow from './WithShow';
 const ItemEditor = ({route}) => {
   const {t} = useTranslation();
   const {showId, itemId} = route.params;
-  const [added, setAdded] = useState([]);
+  const [added, setAdded] = useState();
   const title = t(itemId ? 'selling.item.edit' : 'selling.item.new');
 
   return (
     <WithShow showId={showId} title={title}>
       {show => {
-        const index = show.items.findIndex(item => item.id === itemId);
+        const item = show.items.find(({id}) => id === itemId);
         // What was just added is counted before the show has been read again.
-        const count = new Set([...show.items, ...added].map(({id}) => id)).size;
-        return itemId && index < 0 ? (
+        const last = Math.max(
+          show.items.at(-1)?.position ?? 0,
+          added?.position ?? 0,
+        );
+        return itemId && !item ? (
           <Screen title={title}>
             <EmptyState
               icon="pricetag-outline"
@@ -26,13 +29,13 @@ const ItemEditor = ({route}) => {
           </Screen>
         ) : (
           <ItemForm
-            key={itemId ?? added.length}
+            key={itemId ?? added?.id}
             title={title}
             show={show}
-            item={show.items[index]}
-            number={(itemId ? index : count) + 1}
-            previous={added.at(-1)}
-            onAdded={item => setAdded([...added, item])}
+            item={item}
+            number={item?.position ?? last + 1}
+            previous={added}
+            onAdded={setAdded}
           />
         );
       }}

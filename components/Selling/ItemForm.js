@@ -54,7 +54,9 @@ const ItemForm = ({title, show, item, number, previous, onAdded}) => {
     existing: item,
     create: row => createItem({showId: show.id, ...row}),
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const {isDirty} = form.formState;
+  const leave = useLeaveGuard(isDirty);
+  const close = () => leave(() => navigation.goBack());
   const frozen = Boolean(item) && isFrozen(item);
 
   const button = (name, afterwards) => ({
@@ -68,13 +70,19 @@ const ItemForm = ({title, show, item, number, previous, onAdded}) => {
       }
     },
   });
-  const roomForMore = !item && number < LIMITS.items;
+  const roomForMore = !item && show.items.length + 1 < LIMITS.items;
+  const betweenItems = Boolean(previous) && !isDirty;
+  const finish = {
+    name: 'finish',
+    label: t('selling.item.finish'),
+    onPress: close,
+  };
   const buttons = [
     {
-      ...button('save', () => leave(() => navigation.goBack())),
+      ...(betweenItems ? finish : button('save', close)),
       variant: roomForMore ? 'secondary' : 'primary',
     },
-    roomForMore && button('saveAndAdd', onAdded),
+    roomForMore && {...button('saveAndAdd', onAdded), disabled: betweenItems},
   ];
 
   return (

@@ -84,10 +84,9 @@ const ItemList = ({show, editable, onRefresh}) => {
         windowSize={7}
         contentContainerStyle={itemsContent(theme)}
         refreshControl={refreshControl}
-        renderItem={({item, index}) => (
+        renderItem={({item}) => (
           <ItemCard
             item={item}
-            number={index + 1}
             currency={show.currency}
             arranging={arranging && arrangeable}
             first={item.id === queue[0]}

@@ -15,10 +15,10 @@ const MoveSheet = ({items, item, onShift, onClose}) => {
   const toast = useToast();
   const [typed, setTyped] = useState('');
   // Only a place that a pending item holds can be taken.
-  const places = items.flatMap((other, index) =>
-    isFrozen(other) ? [] : [index + 1],
-  );
-  const now = items.indexOf(item) + 1;
+  const places = items
+    .filter(other => !isFrozen(other))
+    .map(other => other.position);
+  const now = item.position;
   const ends = {first: places[0], last: places.at(-1)};
   const wanted = Number(cleanFigure(typed));
 

@@ -23,12 +23,12 @@ const SaveBar = ({buttons, saving, failure, uploading}) => {
         </Text>
       )}
       <Stack row wrap gap={2}>
-        {buttons.filter(Boolean).map(({name, ...button}) => (
+        {buttons.filter(Boolean).map(({name, disabled, ...button}) => (
           <WideButton
             small
             key={name}
             loading={saving === name}
-            disabled={Boolean(saving)}
+            disabled={disabled || Boolean(saving)}
             {...button}
           />
         ))}

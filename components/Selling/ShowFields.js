@@ -82,7 +82,6 @@ const ShowFields = ({control, uploads, show}) => {
             {Array.from({length: LIMITS.quickBids}, (box, index) => (
               <Half key={index}>
                 <AmountField
-                  selectTextOnFocus
                   control={control}
                   name={`quickBids.${index}`}
                   label={t('selling.show.quickBid', {number: index + 1})}

@@ -51,11 +51,15 @@ const ShowItems = ({show, onDetails, onRefresh}) => {
               )}
               <WideButton small tone="live" {...onAir} />
             </Stack>
-            {show.status === 'draft' && (
+            {start && (
               <Button
                 small
                 variant="ghost"
-                label={t('selling.show.keepDraft')}
+                label={t(
+                  show.status === 'draft'
+                    ? 'selling.show.keepDraft'
+                    : 'selling.show.leave',
+                )}
                 onPress={toMyShows}
               />
             )}

@@ -11,8 +11,6 @@ import Stack from '../Kit/Stack';
 import Text from '../Kit/Text';
 import useAttempt from './useAttempt';
 
-const FIGURES = ['sold', 'unsold', 'skipped', 'buyers'];
-
 const Totals = ({showId, totals}) => {
   const {t} = useTranslation();
   const {links} = useServices();
@@ -20,7 +18,8 @@ const Totals = ({showId, totals}) => {
   const toast = useToast();
   const {attempt, running} = useAttempt();
   const [exportResults] = useExportResultsMutation();
-  const {completed, sold} = totals;
+  const {sold, unsold, fellThrough, skipped, buyers, completed} = totals;
+  const figures = {sold, unsold: unsold + fellThrough, skipped, buyers};
 
   const download = async () => {
     const {url} = await exportResults(showId).unwrap();
@@ -53,9 +52,9 @@ const Totals = ({showId, totals}) => {
         />
       </Stack>
       <Stack row wrap gap={1.5} align="stretch">
-        {FIGURES.map(name => (
+        {Object.entries(figures).map(([name, count]) => (
           <Figure key={name} accessible>
-            <Text variant="heading">{String(totals[name])}</Text>
+            <Text variant="heading">{String(count)}</Text>
             <Text variant="caption" tone="muted" align="center">
               {t(`selling.totals.${name}`)}
             </Text>
