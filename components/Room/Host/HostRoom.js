@@ -1,0 +1,108 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useServices} from '../../../context/ServicesContext';
+import Banner from '../../Kit/Banner';
+import LotSheet from '../../Kit/LotSheet';
+import Sheet from '../../Kit/Sheet';
+import {itemOf, numberOf, openItem} from '../lots';
+import RailButton from '../RailButton';
+import Stage from '../Stage';
+import StreamSignal from '../StreamSignal';
+import useStream from '../useStream';
+import BidFeed from './BidFeed';
+import CameraButtons from './CameraButtons';
+import HostBand from './HostBand';
+import LatestBids from './LatestBids';
+import LotQueue from './LotQueue';
+import ModerationSheet from './ModerationSheet';
+import Rostrum from './Rostrum';
+import useBroadcastAccess from './useBroadcastAccess';
+
+const HostRoom = ({show}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {permissions} = useServices();
+  const allowed = useBroadcastAccess();
+  const video = useStream(show, 'publish', allowed === true);
+  const [sheet, setSheet] = useState(null);
+
+  const inspected = itemOf(show, sheet?.itemId);
+  const closeSheet = () => setSheet(null);
+  const edit = itemId => {
+    closeSheet();
+    navigation.navigate('ItemEditor', {showId: show.id, itemId});
+  };
+
+  return (
+    <Stage
+      show={show}
+      video={video}
+      band={<HostBand show={show} />}
+      banners={
+        allowed === false ? (
+          <Banner
+            icon="videocam-off"
+            message={t('room.camera.refused')}
+            action={{
+              label: t('selling.openSettings'),
+              onPress: () => permissions.openSettings(),
+            }}
+          />
+        ) : (
+          video.brokenAt && <StreamSignal since={video.brokenAt} />
+        )
+      }
+      pinned={openItem(show) && <LatestBids onChoose={setSheet} />}
+      rail={
+        <>
+          <RailButton
+            icon="albums-outline"
+            label={t('room.rail.lots')}
+            onPress={() => setSheet({name: 'lots'})}
+          />
+          <RailButton
+            icon="people-outline"
+            label={t('room.rail.bids')}
+            onPress={() => setSheet({name: 'bids'})}
+          />
+          {video.stream && video.state !== 'unavailable' && (
+            <CameraButtons stream={video.stream} />
+          )}
+        </>
+      }
+      onChoose={setSheet}>
+      <Rostrum
+        show={show}
+        onInspect={item => setSheet({itemId: item.id})}
+        onAdd={() => edit()}
+      />
+      {sheet?.name === 'lots' && (
+        <LotQueue show={show} onEdit={edit} onClose={closeSheet} />
+      )}
+      <Sheet
+        visible={sheet?.name === 'bids'}
+        scroll={false}
+        title={t('room.rail.bids')}
+        onClose={closeSheet}>
+        <BidFeed show={show} onChoose={setSheet} />
+      </Sheet>
+      {inspected && (
+        <LotSheet
+          show={show}
+          item={inspected}
+          number={numberOf(show, inspected)}
+          onClose={closeSheet}
+        />
+      )}
+      <ModerationSheet
+        showId={show.id}
+        person={sheet?.person}
+        message={sheet?.message}
+        onClose={closeSheet}
+      />
+    </Stage>
+  );
+};
+
+export default HostRoom;

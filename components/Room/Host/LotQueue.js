@@ -1,0 +1,104 @@
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, useWindowDimensions} from 'react-native';
+import {useTheme} from 'styled-components/native';
+import {listContent, lotSpacing} from '../../../assets/css/Kit/States.styles';
+import Button from '../../Kit/Button';
+import EmptyState from '../../Kit/EmptyState';
+import LotRow from '../../Kit/LotRow';
+import Segments from '../../Kit/Segments';
+import Sheet from '../../Kit/Sheet';
+import {itemOf, numberOf} from '../lots';
+import QueueActions from './QueueActions';
+import RunAgain from './RunAgain';
+
+const TABS = {
+  waiting: ['pending'],
+  finished: ['sold', 'unsold', 'skipped'],
+};
+
+const QueueRow = memo(({show, item, onChoose}) => {
+  const {t} = useTranslation();
+  const pending = item.status === 'pending';
+  const number = t('kit.lot.number', {number: numberOf(show, item)});
+  return (
+    <LotRow
+      item={item}
+      currency={show.currency}
+      caption={
+        pending && item.callCount > 0
+          ? `${number} · ${t('room.queue.callers', {count: item.callCount})}`
+          : number
+      }
+      style={lotSpacing(useTheme())}
+      trailing={
+        !pending &&
+        item.status !== 'sold' && <RunAgain show={show} item={item} />
+      }
+      onPress={pending ? () => onChoose(item.id) : undefined}
+    />
+  );
+});
+
+const LotQueue = ({show, onEdit, onClose}) => {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const {height} = useWindowDimensions();
+  const [tab, setTab] = useState('waiting');
+  const [chosenId, setChosenId] = useState(null);
+  const itemsUnder = name =>
+    show.items.filter(({status}) => TABS[name].includes(status));
+
+  return (
+    <Sheet
+      visible
+      scroll={false}
+      title={t('room.rail.lots')}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('room.queue.add')}
+          onPress={() => onEdit()}
+        />
+      }>
+      <Segments
+        value={tab}
+        onChange={setTab}
+        options={Object.keys(TABS).map(value => ({
+          value,
+          label: t(`room.queue.${value}`, {total: itemsUnder(value).length}),
+        }))}
+      />
+      <FlatList
+        key={tab}
+        data={itemsUnder(tab)}
+        initialNumToRender={8}
+        maxToRenderPerBatch={4}
+        windowSize={7}
+        // As tall under either tab, so that the tabs stay where they were tapped.
+        style={{height}}
+        contentContainerStyle={listContent(theme, 0)}
+        renderItem={({item}) => (
+          <QueueRow show={show} item={item} onChoose={setChosenId} />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="albums-outline"
+            title={t(`room.queue.empty.${tab}`)}
+          />
+        }
+      />
+      <QueueActions
+        show={show}
+        item={itemOf(show, chosenId)}
+        onEdit={onEdit}
+        onOpened={onClose}
+        onClose={() => setChosenId(null)}
+      />
+    </Sheet>
+  );
+};
+
+export default LotQueue;

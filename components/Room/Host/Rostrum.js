@@ -1,0 +1,134 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {MainAction, SideAction} from '../../../assets/css/Room/Lot.styles';
+import {useServices} from '../../../context/ServicesContext';
+import {selectConnected, selectOpenId} from '../../../store/room/selectors';
+import Stack from '../../Kit/Stack';
+import Text from '../../Kit/Text';
+import Arrived from '../Arrived';
+import Countdown from '../Countdown';
+import LivePrice from '../LivePrice';
+import LotHeading from '../LotHeading';
+import {itemOf, nextItem} from '../lots';
+import Outcome from '../Outcome';
+import Standing from '../Standing';
+import UpNext from '../UpNext';
+import useKeyboardShown from '../useKeyboardShown';
+import useRequest from '../useRequest';
+import useResting from '../useResting';
+import useRoom from '../useRoom';
+import Callers from './Callers';
+import TimerChoice from './TimerChoice';
+
+const Lead = () => {
+  const hasLeader = useRoom(room => Boolean(room.lot?.leaderId));
+  return <Standing position={hasLeader ? 'watching' : 'unopened'} />;
+};
+
+/** The host's dock. One button, always in the same place, opens a lot and then closes it. */
+const Rostrum = ({show, onInspect, onAdd}) => {
+  const {t} = useTranslation();
+  const {haptics} = useServices();
+  const ask = useRequest();
+  const keyboardShown = useKeyboardShown();
+  const connected = useSelector(selectConnected);
+  const open = itemOf(show, useSelector(selectOpenId));
+  const finished = useRoom(({lot}) => (lot?.status === 'open' ? null : lot));
+  const hasBids = useRoom(
+    ({lot}) => lot?.status === 'open' && Boolean(lot.leaderId),
+  );
+  const [choice, setChoice] = useState(null);
+  const [asking, setAsking] = useState(false);
+
+  const item = open ?? nextItem(show);
+  // A lot can close by its timer just as the thumb comes down on "Close now".
+  const resting = useResting(`${item?.id} ${item?.status}`);
+  const disabled = !connected || asking || resting;
+  const timerSec =
+    choice && choice.itemId === item?.id ? choice.seconds : item?.timerSec;
+
+  const act = async (event, extra) => {
+    haptics.play('tap');
+    setAsking(true);
+    await ask(event, {itemId: item.id, ...extra});
+    setAsking(false);
+  };
+
+  const actions = main =>
+    !keyboardShown && (
+      <Stack row gap={2}>
+        <SideAction
+          variant="outline"
+          tone="text"
+          label={t('room.host.skip')}
+          disabled={disabled || hasBids}
+          onPress={() => act('lot:skip')}
+        />
+        <MainAction disabled={disabled} {...main} />
+      </Stack>
+    );
+
+  if (open) {
+    return (
+      <>
+        <LotHeading
+          show={show}
+          item={open}
+          trailing={<Countdown />}
+          onPress={() => onInspect(open)}>
+          <LivePrice currency={show.currency} />
+        </LotHeading>
+        <Lead />
+        {actions({
+          tone: 'live',
+          icon: 'hammer',
+          label: t('room.host.close'),
+          onPress: () => act('lot:close'),
+        })}
+      </>
+    );
+  }
+
+  return (
+    <Arrived>
+      {finished && <Outcome show={show} lot={finished} />}
+      {item ? (
+        <>
+          <UpNext
+            show={show}
+            item={item}
+            trailing={<Callers item={item} />}
+            onPress={() => onInspect(item)}
+          />
+          {!keyboardShown && (
+            <TimerChoice
+              item={item}
+              value={timerSec}
+              onChange={seconds => setChoice({itemId: item.id, seconds})}
+            />
+          )}
+          {actions({
+            icon: 'flash',
+            label: t('room.host.open'),
+            onPress: () => act('lot:open', {timerSec}),
+          })}
+        </>
+      ) : (
+        <>
+          <Text variant="label" tone="muted" align="center" maxScale={1.3}>
+            {t('room.host.noneLeft')}
+          </Text>
+          <SideAction
+            icon="add"
+            label={t('room.queue.add')}
+            disabled={resting}
+            onPress={onAdd}
+          />
+        </>
+      )}
+    </Arrived>
+  );
+};
+
+export default Rostrum;

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {Summary} from '../../assets/css/Room/Lot.styles';
+import Photo from '../Kit/Photo';
+import Stack from '../Kit/Stack';
+import Text from '../Kit/Text';
+import {numberOf} from './lots';
+
+/** A lot's photo, number and title, over its figure. */
+const LotHeading = ({
+  show,
+  item,
+  caption = 'room.lot.heading',
+  onPress,
+  trailing,
+  children,
+}) => {
+  const {t} = useTranslation();
+  return (
+    <Stack row gap={2}>
+      <Summary accessibilityHint={t('room.lot.details')} onPress={onPress}>
+        <Photo url={item.photoUrls[0]} size={56} />
+        <Stack grow gap={0}>
+          <Text variant="label" numberOfLines={1} maxScale={1.3}>
+            {t(caption, {number: numberOf(show, item), title: item.title})}
+          </Text>
+          {children}
+        </Stack>
+      </Summary>
+      {trailing}
+    </Stack>
+  );
+};
+
+export default LotHeading;

@@ -1,0 +1,96 @@
+import {useIsFocused} from '@react-navigation/native';
+import {StatusBar} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  Backdrop,
+  Band,
+  Cover,
+  Dock,
+  Floor,
+  Front,
+  Hall,
+  Middle,
+  Pinned,
+  Rail,
+  Showcase,
+  Talk,
+  Wings,
+} from '../../assets/css/Room/LiveRoom.styles';
+import usePhotoUrl from '../../hooks/usePhotoUrl';
+import OfflineBanner from '../Kit/OfflineBanner';
+import PhotoPager from '../Kit/PhotoPager';
+import Celebration from './Celebration';
+import Chat from './Chat';
+import Composer from './Composer';
+import {itemOf, nextItem, openItem} from './lots';
+import RoomNotice from './RoomNotice';
+import useRoom from './useRoom';
+
+const usePictures = show => {
+  const lastId = useRoom(room => room.lot?.itemId);
+  const item = openItem(show) ?? nextItem(show) ?? itemOf(show, lastId);
+  return item?.photoUrls.length > 0
+    ? {id: item.id, label: item.title, urls: item.photoUrls}
+    : {id: show.id, label: show.title, urls: [show.posterUrl].filter(Boolean)};
+};
+
+/**
+ * The frame of both rooms: video or the lot's photos, a band on top, chat and a
+ * rail over the picture, and `children` docked under the thumb.
+ */
+const Stage = ({
+  show,
+  video,
+  band,
+  banners,
+  pinned,
+  rail,
+  onChoose,
+  children,
+}) => {
+  const {top, bottom} = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const photoUrl = usePhotoUrl();
+  const {id, label, urls} = usePictures(show);
+  const playing = video.state === 'live';
+  const pictured = !playing && urls.length > 0;
+
+  return (
+    <Hall>
+      {focused && <StatusBar barStyle="light-content" />}
+      <Cover aria-hidden>
+        {playing && <video.stream.View />}
+        {pictured && (
+          <Backdrop blurRadius={30} source={{uri: photoUrl(urls[0])}} />
+        )}
+      </Cover>
+      <Front behavior="padding" keyboardVerticalOffset={-bottom}>
+        <Band $top={top}>{band}</Band>
+        <Middle>
+          {pictured && (
+            <Showcase>
+              <PhotoPager key={id} urls={urls} label={label} fit="contain" />
+            </Showcase>
+          )}
+          {focused && <OfflineBanner edge />}
+          <Floor>
+            {banners}
+            <RoomNotice show={show} />
+            <Wings>
+              <Talk>
+                <Pinned>{pinned}</Pinned>
+                <Chat sellerId={show.sellerId} onChoose={onChoose} />
+                <Composer showId={show.id} />
+              </Talk>
+              <Rail>{rail}</Rail>
+            </Wings>
+          </Floor>
+        </Middle>
+        <Dock $bottom={bottom}>{children}</Dock>
+      </Front>
+      <Celebration />
+    </Hall>
+  );
+};
+
+export default Stage;

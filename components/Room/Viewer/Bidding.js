@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import Countdown from '../Countdown';
+import LivePrice from '../LivePrice';
+import LotHeading from '../LotHeading';
+import BidControls from './BidControls';
+import Position from './Position';
+import TypedBidSheet from './TypedBidSheet';
+
+const Bidding = ({show, item, compact, onInspect}) => {
+  const [typing, setTyping] = useState(false);
+  return (
+    <>
+      <LotHeading
+        show={show}
+        item={item}
+        trailing={<Countdown />}
+        onPress={() => onInspect(item)}>
+        <LivePrice currency={show.currency} />
+      </LotHeading>
+      <Position show={show} />
+      {!compact && (
+        <BidControls
+          show={show}
+          itemId={item.id}
+          onType={() => setTyping(true)}
+        />
+      )}
+      {typing && (
+        <TypedBidSheet
+          show={show}
+          itemId={item.id}
+          onClose={() => setTyping(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default Bidding;

@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import BudgetSheet from '../../Kit/BudgetSheet';
+import LotList from '../../Kit/LotList';
+import LotSheet from '../../Kit/LotSheet';
+import MaximumSheet from '../../Kit/MaximumSheet';
+import Sheet from '../../Kit/Sheet';
+import {itemOf, numberOf} from '../lots';
+import PersonSheet from '../PersonSheet';
+import useRoom from '../useRoom';
+
+const LiveMaximumSheet = ({item, ...props}) => {
+  const minimum = useRoom(({lot}) =>
+    lot?.itemId === item.id ? lot.minimum : undefined,
+  );
+  return <MaximumSheet visible item={item} minimum={minimum} {...props} />;
+};
+
+/** The sheet that is open. One about a lot keeps to that lot when the show moves on. */
+const ViewerSheets = ({show, sheet, onClose}) => {
+  const {t} = useTranslation();
+  const item = itemOf(show, sheet?.itemId);
+  return (
+    <>
+      <Sheet
+        visible={sheet?.name === 'lots'}
+        scroll={false}
+        title={t('room.rail.lots')}
+        onClose={onClose}>
+        <LotList show={show} />
+      </Sheet>
+      <BudgetSheet
+        visible={sheet?.name === 'budget'}
+        show={show}
+        onClose={onClose}
+      />
+      {item && sheet.name === 'maximum' && (
+        <LiveMaximumSheet show={show} item={item} onClose={onClose} />
+      )}
+      {item && sheet.name === 'lot' && (
+        <LotSheet
+          planning
+          show={show}
+          item={item}
+          number={numberOf(show, item)}
+          onClose={onClose}
+        />
+      )}
+      <PersonSheet
+        person={sheet?.person}
+        message={sheet?.message}
+        onClose={onClose}
+      />
+    </>
+  );
+};
+
+export default ViewerSheets;

@@ -1,0 +1,99 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {SERVER_EVENTS, addMessages, releaseShownBid} from './events';
+
+const initialState = {
+  showId: null,
+  userId: null,
+  /** True from a snapshot until the link drops, while the room is known to be current. */
+  joined: false,
+  status: null,
+  hostLeftAt: null,
+  viewers: 0,
+  muted: false,
+  /** The lot on the block, or the last one to leave it. */
+  lot: null,
+  details: null,
+  awaitsLot: false,
+  /** The last item that the user has a standing bid on. */
+  bidItemId: null,
+  results: {},
+  notice: null,
+  chat: [],
+  /** Messages held back while the user reads older ones, else null. */
+  unread: null,
+  feed: [],
+  mutedPeople: [],
+  /** The user's unsettled bid on each item. These outlive the room. */
+  ownBids: {},
+};
+
+const slice = createSlice({
+  name: 'room',
+  initialState,
+  reducers: {
+    roomEntered: (room, {payload}) =>
+      room.showId === payload.showId
+        ? room
+        : {...initialState, ...payload, ownBids: room.ownBids},
+    roomLeft: (room, {payload: showId}) =>
+      room.showId === showId ? {...initialState, ownBids: room.ownBids} : room,
+    linkLost: room => {
+      room.joined = false;
+    },
+    heard: {
+      prepare: (event, payload) => ({payload, meta: {event}}),
+      reducer: (room, {payload, meta}) => {
+        if ((payload.showId ?? room.showId) === room.showId) {
+          SERVER_EVENTS[meta.event](room, payload);
+        }
+      },
+    },
+    bidSent: (room, {payload: {itemId, bidId, amount}}) => {
+      room.ownBids[itemId] = {bidId, amount, phase: 'sent'};
+    },
+    bidDoubted: (room, {payload: {itemId}}) => {
+      room.ownBids[itemId].phase = 'doubted';
+    },
+    bidRefused: (room, {payload: {itemId}}) => {
+      delete room.ownBids[itemId];
+    },
+    bidAccepted: (room, {payload: {itemId}}) => {
+      if (room.lot?.itemId === itemId) {
+        room.bidItemId = itemId;
+        room.ownBids[itemId].phase = 'accepted';
+        releaseShownBid(room);
+      } else {
+        delete room.ownBids[itemId];
+      }
+    },
+    chatPaused: room => {
+      room.unread ??= [];
+    },
+    chatResumed: room => {
+      const {unread} = room;
+      if (unread) {
+        room.unread = null;
+        addMessages(room, unread);
+      }
+    },
+    noticeRead: room => {
+      room.notice = null;
+    },
+  },
+});
+
+export const {
+  roomEntered,
+  roomLeft,
+  linkLost,
+  heard,
+  bidSent,
+  bidDoubted,
+  bidRefused,
+  bidAccepted,
+  chatPaused,
+  chatResumed,
+  noticeRead,
+} = slice.actions;
+
+export default slice.reducer;
