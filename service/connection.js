@@ -116,9 +116,10 @@ export const createConnection = (serverUrl, timing = TIMING) => {
       reconnectionDelay: timing.retryMs,
       reconnectionDelayMax: timing.maxRetryMs,
     });
-    socket.onAny((event, payload) => {
+    socket.onAny((event, payload, acknowledge) => {
       heardAt = performance.now();
       announce(event, payload);
+      acknowledge?.();
     });
     socket.on('connect', () => {
       refusals = 0;

@@ -22,9 +22,9 @@ const settings = createSlice({
     },
   },
   extraReducers: builder =>
-    // A choice made in the app beats the account's, which beats the phone's.
+    // A choice made in the app beats the profile's, which beats the phone's.
     builder.addCase(sessionStarted, (state, {payload: {user}}) => {
-      if (!state.isLocaleChosen) {
+      if (!state.isLocaleChosen && user.displayName) {
         state.locale = user.locale;
       }
     }),

@@ -9,7 +9,6 @@ export const Column = styled.View`
   gap: ${space(3)};
 `;
 
-// Takes the spare height, and so gives it back when the keyboard opens.
 export const Brand = styled.View`
   ${centered}
   flex-grow: 1;

@@ -39,18 +39,6 @@ const ProfileSetup = () => {
         />
       }>
       <ContactFields control={control} />
-      <Card>
-        <Field label={language.label}>
-          <ChipChoices {...language} />
-        </Field>
-        <SelectField
-          control={control}
-          name="currency"
-          label={t('entry.profile.currency')}
-          hint={t('entry.profile.currencyHint')}
-          options={currencies}
-        />
-      </Card>
       <Stack gap={0}>
         <Text variant="caption" tone="muted" align="center">
           {t('entry.profile.consent')}
@@ -68,6 +56,18 @@ const ProfileSetup = () => {
           ))}
         </Stack>
       </Stack>
+      <Card>
+        <Field label={language.label}>
+          <ChipChoices {...language} />
+        </Field>
+        <SelectField
+          control={control}
+          name="currency"
+          label={t('entry.profile.currency')}
+          hint={t('entry.profile.currencyHint')}
+          options={currencies}
+        />
+      </Card>
     </Screen>
   );
 };

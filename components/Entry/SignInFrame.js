@@ -8,11 +8,14 @@ import Button from '../Kit/Button';
 import Screen from '../Kit/Screen';
 import Stack from '../Kit/Stack';
 import Text from '../Kit/Text';
+import useKeyboardOpen from './useKeyboardOpen';
 
 /** What both steps of signing in share. After a refusal, the button is Retry. */
 const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
   const {t} = useTranslation();
   const refusalText = useRefusalText();
+  // Beside a keyboard, a small phone has room for the form alone.
+  const isTyping = useKeyboardOpen();
   const language = useLanguage();
   const other = language.options.find(({value}) => value !== language.value);
 
@@ -30,30 +33,34 @@ const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
           <Button {...action} />
         )
       }>
-      <Stack row justify="flex-end">
-        <Button
-          small
-          variant="secondary"
-          icon="globe-outline"
-          label={other.label}
-          onPress={() => language.onChange(other.value)}
-        />
-      </Stack>
+      {!isTyping && (
+        <Stack row justify="flex-end">
+          <Button
+            small
+            variant="secondary"
+            icon="globe-outline"
+            label={other.label}
+            onPress={() => language.onChange(other.value)}
+          />
+        </Stack>
+      )}
       <Column>
-        <Brand>
-          <Logo source={logo} aria-hidden />
-          <Text
-            role="heading"
-            variant="display"
-            tone="brand"
-            align="center"
-            maxScale={1.3}>
-            {t('entry.name')}
-          </Text>
-          <Text tone="muted" align="center">
-            {t('entry.tagline')}
-          </Text>
-        </Brand>
+        {!isTyping && (
+          <Brand>
+            <Logo source={logo} aria-hidden />
+            <Text
+              role="heading"
+              variant="display"
+              tone="brand"
+              align="center"
+              maxScale={1.3}>
+              {t('entry.name')}
+            </Text>
+            <Text tone="muted" align="center">
+              {t('entry.tagline')}
+            </Text>
+          </Brand>
+        )}
         <Form>{children}</Form>
       </Column>
     </Screen>

@@ -30,13 +30,12 @@ const LISTS = {
   },
 };
 
-const List = ({name, header}) => {
+const List = ({name}) => {
   const {t} = useTranslation();
   const {useRows, RowCard, icon} = LISTS[name];
   return (
     <PagedList
       query={useRows()}
-      header={header}
       renderItem={({item}) => <RowCard row={item} />}
       empty={{
         icon,
@@ -57,11 +56,8 @@ const Reports = () => {
 
   return (
     <Screen title={t('operator.title')}>
-      <List
-        key={name}
-        name={name}
-        header={<Segments options={options} value={name} onChange={setName} />}
-      />
+      <Segments options={options} value={name} onChange={setName} />
+      <List key={name} name={name} />
     </Screen>
   );
 };

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {scheduleReminders} from '../../service/reminders';
 import {alertsApi, registerDevice} from '../api/alerts';
-import {selectHasProfile, selectMe} from '../session';
+import {selectHasProfile, selectMe, selectToken} from '../session';
 import {selectLocale} from '../settings';
 import {stopAll, watch} from './watch';
 
@@ -31,10 +31,23 @@ export const followAlerts = ({store, services, connection, i18n}) => {
     last = last.then(task).catch(console.warn);
   };
 
+  // Tried again at each connect: the server may have been out of reach, or
+  // the user may since have allowed notifications in the phone's Settings.
+  let isRegistered = false;
   const registerIfAllowed = async () => {
-    if ((await permissions.check('notifications')) === 'granted') {
-      store.dispatch(registerDevice());
+    if (
+      !isRegistered &&
+      (await permissions.check('notifications')) === 'granted'
+    ) {
+      const {error} = await store.dispatch(registerDevice());
+      isRegistered = !error;
     }
+  };
+
+  // The phone's own copy of a reminder must not sound after the server's.
+  const show = async ({collapseKey: id, title, body, link}) => {
+    await notifications.cancel(id);
+    await notifications.display({id, title, body, link});
   };
 
   return stopAll([
@@ -44,7 +57,6 @@ export const followAlerts = ({store, services, connection, i18n}) => {
     watch(store, selectHasProfile, hasProfile => {
       if (hasProfile) {
         store.dispatch(remindedShows.initiate());
-        inTurn(registerIfAllowed);
       } else {
         inTurn(() => notifications.clear());
       }
@@ -61,11 +73,13 @@ export const followAlerts = ({store, services, connection, i18n}) => {
         );
       }
     }),
-    connection.on('alert', ({collapseKey, title, body, link, expiresAt}) => {
-      if (Date.parse(expiresAt) > connection.serverNow()) {
-        inTurn(() =>
-          notifications.display({id: collapseKey, title, body, link}),
-        );
+    watch(store, selectToken, () => {
+      isRegistered = false;
+    }),
+    connection.on('connect', registerIfAllowed),
+    connection.on('alert', alert => {
+      if (Date.parse(alert.expiresAt) > connection.serverNow()) {
+        inTurn(() => show(alert));
       }
     }),
   ]);

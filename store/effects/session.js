@@ -9,23 +9,15 @@ import {stopAll, watch} from './watch';
 export const followSession = ({store, services, connection}) => {
   const {dispatch} = store;
   const refresh = tags => dispatch(api.util.invalidateTags(tags));
-  let mayHaveMissedNews = false;
 
   const appState = AppState.addEventListener('change', state =>
     connection.setForeground(state !== 'background'),
   );
 
   return stopAll([
-    connection.on('status', status => {
-      mayHaveMissedNews ||= status === 'offline';
-      dispatch(statusChanged(status));
-    }),
-    connection.on('connect', () => {
-      if (mayHaveMissedNews) {
-        mayHaveMissedNews = false;
-        refresh(TAGS);
-      }
-    }),
+    connection.on('status', status => dispatch(statusChanged(status))),
+    // Nothing announces what changed while there was no link.
+    connection.on('connect', () => refresh(TAGS)),
     connection.on('refresh', ({topics}) =>
       refresh(topics.filter(topic => TAGS.includes(topic))),
     ),
