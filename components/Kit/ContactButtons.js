@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EvenButton} from '../../assets/css/Won.styles';
+import {EvenButton} from '../../assets/css/Kit/EvenButton.styles';
 import {useServices} from '../../context/ServicesContext';
 import useFormat from '../../hooks/useFormat';
 import useToast from '../../hooks/useToast';

@@ -19,9 +19,7 @@ const ItemSummary = ({item, showTitle, amount, currency, lost}) => {
         <Thumbnail url={photoUrls[0]} size={84} $lost={lost} />
       </Touchable>
       <Stack grow gap={0.5}>
-        <Text weight="semibold" numberOfLines={3}>
-          {title}
-        </Text>
+        <Text weight="semibold">{title}</Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {showTitle}
         </Text>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {EvenButton, OfferPanel} from '../../assets/css/Won.styles';
+import {EvenButton} from '../../assets/css/Kit/EvenButton.styles';
+import {OfferPanel} from '../../assets/css/Won.styles';
 import useConfirm from '../../hooks/useConfirm';
 import useFormat from '../../hooks/useFormat';
 import useToast from '../../hooks/useToast';
@@ -56,7 +57,7 @@ const OfferCard = ({offer}) => {
           label={t('wins.offer.badge')}
         />
         <Text variant="caption" tone="muted">
-          {t('wins.offer.ends', {time: format.relative(offer.expiresAt)})}
+          {t('wins.offer.ends', {time: format.when(offer.expiresAt)})}
         </Text>
       </Stack>
       <ItemSummary
