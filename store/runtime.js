@@ -1,5 +1,11 @@
 import {combineReducers, configureStore} from '@reduxjs/toolkit';
-import {PERSIST, persistReducer, persistStore, REHYDRATE} from 'redux-persist';
+import {
+  FLUSH,
+  PERSIST,
+  persistReducer,
+  persistStore,
+  REHYDRATE,
+} from 'redux-persist';
 import {createConnection} from '../service/connection';
 import {createHttp} from '../service/http';
 import {createI18n} from '../service/i18n';
@@ -64,7 +70,7 @@ export const createRuntime = services => {
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: {services, connection, http}},
-        serializableCheck: {ignoredActions: [PERSIST, REHYDRATE]},
+        serializableCheck: {ignoredActions: [FLUSH, PERSIST, REHYDRATE]},
       }).concat(api.middleware),
   });
 
