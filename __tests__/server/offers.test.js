@@ -82,7 +82,11 @@ test("an offer is at the best bidder's own bid, and phones show only once it is 
 test('a lot that fell through goes to the next bidder, and stays on record for the first', async () => {
   const [seller, first, next] = await people(server, 'Salem', 'Amal', 'Badr');
   await registerDevice(first);
-  const {itemId} = await playedShow(server, seller, [
+  const {
+    id: showId,
+    itemId,
+    host,
+  } = await playedShow(server, seller, [
     {
       bids: [
         [next, 100],
@@ -92,6 +96,7 @@ test('a lot that fell through goes to the next bidder, and stays on record for t
       ],
     },
   ]);
+  await host.does('show:end', {showId});
   await server.jobsDone();
   await seller.post(`/items/${itemId}/fall-through`);
   await next.post(

@@ -1,6 +1,7 @@
 import {reminderTime} from '@dallal/rules/shows';
 import {addDevices} from './devices.js';
 import {createSending} from './sending.js';
+import {dropAlertsNaming} from './socketPush.js';
 
 // The open lot and the first pending one of a live show, if anyone waits for them and they have not been called.
 const CALL_LOTS = `
@@ -60,7 +61,7 @@ export const addAlerts = (core, {pushGateway}) => {
     saleFellThrough: (tx, lostSale) => raise(tx, 'fell_through', lostSale.id),
     offerChanged: (tx, {id, status}) =>
       raise(tx, status === 'open' ? 'offer' : `offer_${status}`, id),
-    eraseUser: (tx, userId) =>
-      tx.rows('DELETE FROM device_tokens WHERE user_id = $1', [userId]),
+    // Their device tokens and their own alerts go with their sessions.
+    eraseUser: dropAlertsNaming,
   };
 };

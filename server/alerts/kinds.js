@@ -6,11 +6,12 @@ const HOUR_MS = 60 * MINUTE_MS;
 const WEEK_MS = 7 * 24 * HOUR_MS;
 
 // What an alert is about, read by its id when the alert is sent.
+const NAMED = 'u.id AS named_id, u.display_name AS name';
 const SHOW = `
-  SELECT s.id, s.id AS show_id, s.seller_id, s.title, s.status, s.scheduled_at, u.display_name AS name
+  SELECT s.id, s.id AS show_id, s.seller_id, s.title, s.status, s.scheduled_at, ${NAMED}
   FROM shows s JOIN users u ON u.id = s.seller_id WHERE s.id = $1`;
 const aboutLot = ({from, columns, named = 's.seller_id'}) => `
-  SELECT i.id, i.show_id, s.seller_id, i.title, s.currency, u.display_name AS name, ${columns}
+  SELECT i.id, i.show_id, s.seller_id, i.title, s.currency, ${NAMED}, ${columns}
   FROM ${from} JOIN shows s ON s.id = i.show_id JOIN users u ON u.id = ${named}`;
 const LOT = aboutLot({
   from: '(SELECT * FROM items WHERE id = $1) i',

@@ -10,16 +10,20 @@ import {t} from './wording.js';
 const SLICE = 500;
 const RETRY_AFTER_MS = 30_000;
 
-const wordingOf = (kind, {title, name, amount, currency}, locale) => {
+const wordingOf = (kind, {title, name, namedId, amount, currency}, locale) => {
   const values = {
     title: isolate(title),
     name: isolate(name),
     price: amount && isolate(formatAmount(amount, currency, locale)),
     minutes: REMINDER_MINUTES,
   };
-  return {
+  const text = {
     title: t(locale, `${kind}.title`, values),
     body: t(locale, `${kind}.body`, values),
+  };
+  return {
+    ...text,
+    namedId: (text.title + text.body).includes(values.name) ? namedId : null,
   };
 };
 

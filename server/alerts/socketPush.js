@@ -9,18 +9,24 @@ const IN_BATCHES = {
 
 // A message that is already held under its id is left alone, so sending it twice shows it once.
 const HOLD = `
-  INSERT INTO held_alerts AS held (session_id, collapse_key, id, kind, title, body, link, expires_at)
-  SELECT s.id, m."collapseKey", m.id, m.kind, m.title, m.body, m.link, m."expiresAt"
+  INSERT INTO held_alerts AS held (session_id, collapse_key, id, kind, title, body, link, named_id, expires_at)
+  SELECT s.id, m."collapseKey", m.id, m.kind, m.title, m.body, m.link, m."namedId", m."expiresAt"
   FROM json_to_recordset($1) m (
     token text, "userId" uuid, "collapseKey" text, id uuid, kind text, title text, body text, link text,
-    "expiresAt" timestamptz
+    "namedId" uuid, "expiresAt" timestamptz
   )
   JOIN device_tokens d ON d.token = m.token AND d.user_id = m."userId"
-  JOIN sessions s ON s.id = d.session_id FOR KEY SHARE OF s
+  JOIN sessions s ON s.id = d.session_id
+  WHERE m."namedId" IS NULL OR (SELECT deleted_at IS NULL FROM users WHERE id = m."namedId" FOR KEY SHARE)
+  FOR KEY SHARE OF s
   ON CONFLICT (session_id, collapse_key) DO UPDATE
-    SET (id, kind, title, body, link, expires_at, held_at, received) =
-      (excluded.id, excluded.kind, excluded.title, excluded.body, excluded.link, excluded.expires_at, now(), false)
+    SET (id, kind, title, body, link, named_id, expires_at) =
+      (excluded.id, excluded.kind, excluded.title, excluded.body, excluded.link, excluded.named_id, excluded.expires_at),
+      held_at = now(), received = false
     WHERE held.id <> excluded.id`;
+
+export const dropAlertsNaming = (tx, userId) =>
+  tx.rows('DELETE FROM held_alerts WHERE named_id = $1', [userId]);
 
 /**
  * The PushGateway that needs no vendor. It holds each alert in PostgreSQL, and offers it over

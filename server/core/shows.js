@@ -58,8 +58,9 @@ export const turnKey = z.string().regex(/^-?\d{1,15}$/);
 
 // In the SQL below, $1 is the id of the user who is looking.
 
+// NOT IN stays a filter on a list's index. NOT EXISTS can become a join that reads and sorts the whole list.
 export const hasBlocked = userId =>
-  `EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = ${userId})`;
+  `(${userId} IN (SELECT blocked_id FROM blocks WHERE blocker_id = $1))`;
 
 // A scalar subquery is always one probe of the key. As EXISTS, PostgreSQL may read all the user's follows.
 const follows = sellerId =>

@@ -16,9 +16,10 @@ const amount = z.string().nullable();
 
 const BuyersItem = Item.extend({myMaximum: amount, called: z.boolean()});
 
-export const ShowDetail = Show.extend({
+export const SharedShow = Show.extend({shareUrl: z.string().nullable()});
+
+export const ShowDetail = SharedShow.extend({
   items: z.union([z.array(OwnItem), z.array(BuyersItem)]),
-  shareUrl: z.string().nullable(),
   budget: amount,
   spent: z.string(),
 });
@@ -47,7 +48,10 @@ const readBuyersPart = async (db, show, user) => ({
   )),
 });
 
-export const sharePath = show => `/s/${show.id}`;
+export const shareUrlOf = (settings, request, show) =>
+  showAllows(show, 'share')
+    ? `${publicOrigin(settings, request)}/s/${show.id}`
+    : null;
 
 /** A show with its items, as the caller may see it. */
 export const readDetail = async ({db, settings}, request, showId) => {
@@ -66,8 +70,6 @@ export const readDetail = async ({db, settings}, request, showId) => {
     items,
     budget,
     spent: spent ?? toDecimal(0, show.currency),
-    shareUrl: showAllows(show, 'share')
-      ? publicOrigin(settings, request) + sharePath(show)
-      : null,
+    shareUrl: shareUrlOf(settings, request, show),
   };
 };

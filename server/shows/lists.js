@@ -3,7 +3,8 @@ import {SHOW_STATUSES} from '@dallal/rules/shows';
 import {z} from 'zod';
 import {cursorOf, key, PAGE_LIMIT, pageOf, toPage} from '../core/paging.js';
 import {byId} from '../core/shapes.js';
-import {hasBlocked, Show, SHOW_COLUMNS, turnKey} from '../core/shows.js';
+import {hasBlocked, SHOW_COLUMNS, turnKey} from '../core/shows.js';
+import {SharedShow, shareUrlOf} from './detail.js';
 
 const LIVE_AND_UPCOMING = ['live', 'scheduled'];
 const TABS = {
@@ -16,11 +17,12 @@ const TABS = {
 };
 
 /** Every list of shows, all in the one order that the table's indexes hold. */
-export const addLists = ({http, db}) => {
+export const addLists = ({http, db, settings}) => {
   const readPage = async (
-    {user, query: {category, cursor = [null, null, null]}},
+    request,
     {statuses = LIVE_AND_UPCOMING, sellerId, where = 'true'} = {},
   ) => {
+    const {category, cursor = [null, null, null]} = request.query;
     const [first, last] = [statuses[0], statuses.at(-1)].map(status =>
       SHOW_STATUSES.indexOf(status),
     );
@@ -33,9 +35,15 @@ export const addLists = ({http, db}) => {
            AND ($4::integer IS NULL OR (s.stage, s.turn, s.id) > ($4, $5, $6))
          ORDER BY s.stage, s.turn, s.id ${PAGE_LIMIT}
        ) s ORDER BY s.stage, s.turn, s.id`,
-      [user.id, sellerId, category, ...cursor],
+      [request.user.id, sellerId, category, ...cursor],
     );
-    return toPage(rows, show => [show.stage, show.turn, show.id]);
+    return toPage(
+      rows.map(show => ({
+        ...show,
+        shareUrl: shareUrlOf(settings, request, show),
+      })),
+      show => [show.stage, show.turn, show.id],
+    );
   };
 
   const list = (url, {filters, ...schema}, choose) =>
@@ -48,7 +56,7 @@ export const addLists = ({http, db}) => {
             ...filters,
             cursor: cursorOf(key.number, turnKey, key.id),
           }),
-          response: {200: pageOf(Show)},
+          response: {200: pageOf(SharedShow)},
         },
       },
       request => readPage(request, choose(request)),

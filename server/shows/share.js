@@ -7,7 +7,7 @@ import {found} from '../core/refusal.js';
 import {byId} from '../core/shapes.js';
 import {SHOW_COLUMNS} from '../core/shows.js';
 import {inGoodStanding} from '../core/standing.js';
-import {sharePath} from './detail.js';
+import {shareUrlOf} from './detail.js';
 import {t} from './wording.js';
 
 // A chat app's preview cannot know its reader's clock, so the time is that of the show's market, and says so.
@@ -87,7 +87,7 @@ export const addSharePage = ({http, db, clock, settings}) => {
         meta: {
           'og:type': 'website',
           'og:site_name': t(locale, 'name'),
-          'og:url': origin + sharePath(show),
+          'og:url': shareUrlOf(settings, request, show),
           'og:title': show.title,
           'og:description': `${when} · ${seller}`,
           ...(show.posterUrl && {'og:image': origin + show.posterUrl}),

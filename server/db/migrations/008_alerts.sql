@@ -24,8 +24,11 @@ CREATE TABLE held_alerts (
   title text NOT NULL,
   body text NOT NULL,
   link text NOT NULL,
+  -- Whose name the text holds, if anyone's.
+  named_id uuid,
   expires_at instant NOT NULL,
   held_at instant NOT NULL DEFAULT now(),
   received boolean NOT NULL DEFAULT false,
   PRIMARY KEY (session_id, collapse_key)
 );
+CREATE INDEX ON held_alerts (named_id);
