@@ -4,7 +4,10 @@ import 'moment/locale/ar';
 
 // Dallal writes Latin digits in both languages. Loading a locale also makes it
 // moment's default, which must stay English for times that go to the server.
-moment.updateLocale('ar', {postformat: text => text});
+moment.updateLocale('ar', {
+  postformat: text => text,
+  weekdaysShort: moment.localeData('ar').weekdays(),
+});
 moment.locale('en');
 
 const NEAR_DAYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};

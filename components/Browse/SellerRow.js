@@ -1,17 +1,9 @@
-import {RowMain} from '../../assets/css/Browse.styles';
 import Card from '../Kit/Card';
-import FollowButton from '../Kit/FollowButton';
-import Stack from '../Kit/Stack';
-import SellerLink from './SellerLink';
+import SellerLine from './SellerLine';
 
 const SellerRow = ({seller}) => (
-  <Card flush>
-    <Stack row wrap gap={2} pad={3} justify="flex-end">
-      <RowMain>
-        <SellerLink seller={seller} />
-      </RowMain>
-      <FollowButton small seller={seller} following={seller.following} />
-    </Stack>
+  <Card>
+    <SellerLine short seller={seller} following={seller.following} />
   </Card>
 );
 

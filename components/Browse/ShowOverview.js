@@ -9,12 +9,11 @@ import useRunningLate from '../../hooks/useRunningLate';
 import Badge from '../Kit/Badge';
 import Card from '../Kit/Card';
 import Divider from '../Kit/Divider';
-import FollowButton from '../Kit/FollowButton';
 import Icon from '../Kit/Icon';
 import Stack from '../Kit/Stack';
 import StatusPill from '../Kit/StatusPill';
 import Text from '../Kit/Text';
-import SellerLink from './SellerLink';
+import SellerLine from './SellerLine';
 
 const highlightsOf = ({coverUrl, items}) =>
   [...new Set([coverUrl, ...items.map(item => item.photoUrls[0])])]
@@ -69,8 +68,7 @@ const ShowOverview = ({show}) => {
           </Fact>
         </Stack>
         <Divider />
-        <SellerLink chevron seller={show.seller} />
-        <FollowButton seller={show.seller} following={show.following} />
+        <SellerLine seller={show.seller} following={show.following} />
       </Card>
     </>
   );

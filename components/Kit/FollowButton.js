@@ -1,31 +1,54 @@
 import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {useServices} from '../../context/ServicesContext';
 import useMe from '../../hooks/useMe';
 import useSavedSwitch from '../../hooks/useSavedSwitch';
+import {registerDevice} from '../../store/api/alerts';
 import {useSetFollowMutation} from '../../store/api/browse';
 import Button from './Button';
 
-const FollowButton = ({seller, following, small, style}) => {
+const FollowButton = ({
+  seller,
+  following,
+  small,
+  short = small,
+  variant,
+  style,
+}) => {
   const {t} = useTranslation();
+  const {permissions} = useServices();
+  const dispatch = useDispatch();
   const me = useMe();
   const [setFollow] = useSetFollowMutation();
   const [followed, choose] = useSavedSwitch(following, on =>
     setFollow({sellerId: seller.id, on}),
   );
 
+  // Following is still of use without alerts, so a refusal passes in silence.
+  const follow = async () => {
+    choose(true);
+    if ((await permissions.request('notifications')) === 'granted') {
+      dispatch(registerDevice());
+    }
+  };
+
   if (seller.deleted || seller.id === me.id) {
     return null;
   }
   const look = followed
-    ? {variant: 'secondary', icon: 'checkmark', label: t('kit.follow.on')}
-    : {icon: 'add', label: t(small ? 'kit.follow.short' : 'kit.follow.off')};
-  return (
-    <Button
-      small={small}
-      style={style}
-      onPress={() => choose(!followed)}
-      {...look}
-    />
-  );
+    ? {
+        variant: 'outline',
+        tone: 'text',
+        icon: 'checkmark',
+        label: t('kit.follow.on'),
+        onPress: () => choose(false),
+      }
+    : {
+        variant,
+        label: t(short ? 'kit.follow.short' : 'kit.follow.off'),
+        onPress: follow,
+      };
+  return <Button small={small} style={style} {...look} />;
 };
 
 export default FollowButton;

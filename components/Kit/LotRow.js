@@ -43,7 +43,7 @@ const LotRow = ({
             {item.title}
           </Text>
           <Stack row wrap gap={1}>
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" maxScale={1.4}>
               {t(labelKey)}
             </Text>
             <Price

@@ -9,28 +9,40 @@ import NoticeLayer from './NoticeLayer';
 import Overlay from './Overlay';
 import Photo from './Photo';
 import Swiper from './Swiper';
+import Zoomable from './Zoomable';
 
 const Gallery = ({urls, index: first, label, onClose}) => {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const [reached, setReached] = useState(first);
+  const [zoomedPage, setZoomedPage] = useState(null);
   const total = urls.length;
   const index = Math.min(reached, total - 1);
+
+  const turnTo = page => {
+    setZoomedPage(null);
+    setReached(page);
+  };
 
   return (
     <Darkroom>
       <Swiper
         count={total}
         index={index}
-        onChange={setReached}
+        locked={zoomedPage === index}
+        onChange={turnTo}
         renderPage={page => (
-          <Photo
-            full
-            fit="contain"
-            url={urls[page]}
-            label={label}
-            style={StyleSheet.absoluteFill}
-          />
+          <Zoomable
+            zoomed={zoomedPage === page}
+            onZoom={zoomed => setZoomedPage(zoomed ? page : null)}>
+            <Photo
+              full
+              fit="contain"
+              url={urls[page]}
+              label={label}
+              style={StyleSheet.absoluteFill}
+            />
+          </Zoomable>
         )}
       />
       <ViewerBar $edge="top" $inset={top}>
@@ -48,7 +60,7 @@ const Gallery = ({urls, index: first, label, onClose}) => {
             icon="chevron-back"
             label={t('kit.photos.previous')}
             disabled={index === 0}
-            onPress={() => setReached(index - 1)}
+            onPress={() => turnTo(index - 1)}
           />
           <Badge
             glass
@@ -59,7 +71,7 @@ const Gallery = ({urls, index: first, label, onClose}) => {
             icon="chevron-forward"
             label={t('kit.photos.next')}
             disabled={index === total - 1}
-            onPress={() => setReached(index + 1)}
+            onPress={() => turnTo(index + 1)}
           />
         </ViewerBar>
       )}

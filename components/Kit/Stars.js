@@ -17,7 +17,8 @@ const Stars = ({value, count, size = 14, style}) => {
   return (
     <Stack
       row
-      gap={1.5}
+      wrap
+      gap={1}
       accessible
       role="img"
       aria-label={t('kit.stars.outOfFive', {value: Number(average)})}

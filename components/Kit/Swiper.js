@@ -5,7 +5,7 @@ import {Strip} from '../../assets/css/Kit/Photo.styles';
 
 // Each platform reports a mirrored scroll offset in its own way, so the strip
 // always runs left to right, and Arabic gets its pages in reverse.
-const Swiper = ({count, index, onChange, renderPage}) => {
+const Swiper = ({count, index, locked, onChange, renderPage}) => {
   const {isRtl} = useTheme();
   const scroller = useRef(null);
   const offset = useRef(0);
@@ -36,6 +36,7 @@ const Swiper = ({count, index, onChange, renderPage}) => {
           ref={scroller}
           horizontal
           pagingEnabled
+          scrollEnabled={!locked}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
           onContentSizeChange={align}

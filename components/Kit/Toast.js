@@ -11,7 +11,9 @@ const Toast = ({text, icon, tone}) => {
     <ToastDock $top={top} style={entrance}>
       <ToastCard role="alert">
         <Icon name={icon} tone={tone} size={22} />
-        <Label variant="label">{text}</Label>
+        <Label variant="label" maxScale={1.6}>
+          {text}
+        </Label>
       </ToastCard>
     </ToastDock>
   );

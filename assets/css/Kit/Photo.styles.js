@@ -1,3 +1,4 @@
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import Direction from '../../../components/Kit/Direction';
 import {centered, color, covering, radius, space} from '../tokens';
@@ -46,7 +47,7 @@ export const Dot = styled.View`
   background-color: ${color('white')};
 `;
 
-export const Darkroom = styled.View`
+export const Darkroom = styled(GestureHandlerRootView)`
   flex: 1;
   background-color: ${color('stage')};
 `;
@@ -60,4 +61,9 @@ export const ViewerBar = styled.View`
   align-items: center;
   justify-content: ${({$edge}) => ($edge === 'top' ? 'flex-end' : 'center')};
   gap: ${space(4)};
+`;
+
+export const Lens = styled.View`
+  flex: 1;
+  overflow: hidden;
 `;
