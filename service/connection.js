@@ -118,6 +118,7 @@ export const createConnection = (serverUrl, timing = TIMING) => {
     });
     socket.onAny((event, payload, acknowledge) => {
       heardAt = performance.now();
+      clock.catchUp(payload?.serverTime);
       announce(event, payload);
       acknowledge?.();
     });

@@ -10,6 +10,15 @@ export const createServerClock = () => {
   return {
     now: () => Math.round(performance.now() + offset),
 
+    /** An event cannot come from the future: if it seems to, the phone slept. */
+    catchUp: serverTime => {
+      const atLeast = Date.parse(serverTime) - performance.now();
+      if (atLeast > offset) {
+        offset = atLeast;
+        margin = Infinity;
+      }
+    },
+
     /**
      * The server read its clock somewhere inside the round trip, so a quicker
      * trip is a better reading. A slower one counts only when it contradicts

@@ -178,6 +178,16 @@ test("the server's time holds whatever the phone's clock says", async () => {
   expect(sinceReading).toBeLessThanOrEqual(performance.now() - startedAt + 1);
 });
 
+test('an event stamped later than the clock moves it on, and an old one does not', async () => {
+  await connected();
+  const later = Date.parse(SERVER_TIME) + HOUR;
+  for (const serverTime of [new Date(later).toISOString(), SERVER_TIME]) {
+    server.io.emit('lot:state', {serverTime});
+    await next('lot:state');
+    expect(connection.serverNow()).toBeGreaterThanOrEqual(later);
+  }
+});
+
 test('a slow reading of the clock counts only when it contradicts a quick one', () => {
   jest.spyOn(performance, 'now').mockReturnValue(0);
   const clock = createServerClock();

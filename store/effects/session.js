@@ -19,7 +19,7 @@ export const followSession = ({store, services, connection}) => {
     // Nothing announces what changed while there was no link.
     connection.on('connect', () => refresh(TAGS)),
     connection.on('refresh', ({topics}) =>
-      refresh(topics.filter(topic => TAGS.includes(topic))),
+      refresh(topics.filter(topic => TAGS.includes(topic.type ?? topic))),
     ),
     connection.on('session:ended', refusal => dispatch(sessionEnded(refusal))),
     services.network.subscribe(connection.setNetwork),
