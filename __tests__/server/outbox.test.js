@@ -36,6 +36,8 @@ const payloadsOf = client => client.heard.map(event => event.payload);
 
 test('a large room is sent to in slices, and each phone still hears events in order', async context => {
   const {outbox, clients, sockets} = await outboxFor(context, 120);
+  // With no time passing between turns, a turn has room for one slice.
+  context.mock.method(performance, 'now', () => 0);
   let sent = 0;
   sockets.forEach(socket => socket.onAnyOutgoing(() => (sent += 1)));
   const sentInFirstTurn = new Promise(resolve =>

@@ -32,7 +32,7 @@ test('a rejoin brings the lot, the position, the chat and the results that were 
   const [again, other, hostAgain] = await Promise.all(
     [amal, badr, host].map(user => enter(server, user, show)),
   );
-  const {lot, hasBid, results, chat, bids, mutedIds} = again.snapshot;
+  const {lot, hasBid, results, chat, bids, mutedPeople} = again.snapshot;
   assert.deepEqual(
     [lot.id, lot.highBid, lot.reserve, lot.reservePrice],
     [next.itemId, '120.000', 'unmet', undefined],
@@ -43,7 +43,7 @@ test('a rejoin brings the lot, the position, the chat and the results that were 
     [badr.id],
   );
   assert.deepEqual(textsOf(chat), ['Is it boxed?']);
-  assert.deepEqual([bids, mutedIds], [undefined, undefined]);
+  assert.deepEqual([bids, mutedPeople], [undefined, undefined]);
   assert.equal(again.all('lot:state')[0].leaderId, amal.id);
   assert.deepEqual(
     hostAgain.snapshot.bids.map(bid => bid.amount),
@@ -172,8 +172,8 @@ test('a muted user, and one whom the seller has blocked, cannot chat', async () 
   assert.equal((await amal.say('Hello')).code, 'muted');
   assert.equal((await badr.say('Hello')).code, 'blocked');
   assert.equal((await enter(server, amal, show)).snapshot.muted, true);
-  assert.deepEqual((await enter(server, host, show)).snapshot.mutedIds, [
-    amal.id,
+  assert.deepEqual((await enter(server, host, show)).snapshot.mutedPeople, [
+    {id: amal.id, displayName: 'Amal'},
   ]);
 });
 
@@ -229,4 +229,12 @@ test('only the seller gets credentials to publish, and only while live', async (
   });
   await host.does('show:end', {showId});
   assert.equal((await host.request('POST', path)).body.code, 'show_not_live');
+});
+
+test('a host who joins again on the same socket gets the whole feed again', async () => {
+  const {host, amal, showId} = await stageShow(server, {timerSec: null});
+  await amal.bid(100);
+  const bids = await host.hear('bid:new');
+  await host.does('show:join', {showId});
+  assert.deepEqual(host.all('room:snapshot')[1].bids, bids);
 });

@@ -215,3 +215,21 @@ test('a planned stop answers the bids it has taken and refuses the rest, and the
   assert.deepEqual(await (await enter(peer, badr, show)).bid(100, {bidId}), OK);
   await assertLead(badr, '100.000');
 });
+
+test('a server that lost its link to the others reads blocks again', async () => {
+  const {host, amal, badr} = await stageShow(server, {peer});
+  await server.db.rows('INSERT INTO blocks VALUES ($1, $2)', [
+    badr.id,
+    amal.id,
+  ]);
+  const listening = [server, peer].map(({peers}) => new Promise(peers.onGap));
+  await server.db.rows(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND query LIKE 'LISTEN "socket.io%'`,
+  );
+  await Promise.all(listening);
+  await amal.say('Hello');
+  await host.say('Welcome');
+  await until(() => badr.chat().at(-1)?.text === 'Welcome');
+  assert.equal(badr.chat().length, 1);
+});

@@ -13,6 +13,7 @@ const BUDGET_COLUMNS = `
     WHERE show_id = b.show_id AND winner_id = b.user_id AND fell_through_at IS NULL
   ) END AS spent`;
 
+// LIMIT keeps each join a probe by key, even in a plan that was made while the tables were small.
 const LOAD = {
   name: 'load_auction',
   text: `
@@ -26,8 +27,8 @@ const LOAD = {
       (SELECT json_agg(unspent ORDER BY seq) FROM (
          SELECT m.seq, u.id, u.display_name AS "displayName", m.amount::text, ${BUDGET_COLUMNS}
          FROM maximums m
-         JOIN users u ON u.id = m.user_id AND NOT ${IS_WITHDRAWN}
-         LEFT JOIN budgets b ON b.show_id = s.id AND b.user_id = m.user_id
+         JOIN LATERAL (SELECT * FROM users WHERE id = m.user_id LIMIT 1) u ON NOT ${IS_WITHDRAWN}
+         LEFT JOIN LATERAL (SELECT * FROM budgets WHERE show_id = s.id AND user_id = u.id LIMIT 1) b ON true
          WHERE m.item_id = i.id AND m.amount > coalesce(i.high_bid, 0)
            AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = s.seller_id AND blocked_id = u.id)
        ) unspent) AS maximums

@@ -29,7 +29,11 @@ export const createFeed = ({db}, {outbox, hosts}) => {
 
   return {
     moved: itemId => movedItemIds.add(itemId),
-    snapshotFor: (host, itemId) => readFor(host, itemId, MOST_IN_A_SNAPSHOT),
+
+    snapshotFor(host, itemId) {
+      cursors.delete(host);
+      return readFor(host, itemId, MOST_IN_A_SNAPSHOT);
+    },
 
     async send() {
       for (const itemId of [...movedItemIds]) {

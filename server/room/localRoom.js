@@ -89,12 +89,12 @@ export const openLocalRoom = (core, showId) => {
 
     /** Gives whether there is such a show for this user to see. */
     join(socket) {
-      const member = {
+      // Someone who joins again goes on hearing the room until their new snapshot.
+      const member = members.get(socket.id) ?? {
         socket,
         userId: socket.data.user.id,
-        // Someone who joins again goes on hearing the room until their new snapshot.
-        seatedAfter: members.get(socket.id)?.seatedAfter ?? Infinity,
-        hiddenIds: members.get(socket.id)?.hiddenIds,
+        seatedAfter: Infinity,
+        hiddenIds: undefined,
       };
       members.set(socket.id, member);
       return joins.add(member);

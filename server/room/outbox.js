@@ -6,6 +6,7 @@ const SLICE_SOCKETS = 100;
 const SLICE_CHARACTERS = 400_000;
 const MOST_UNREAD_CHARACTERS = 256 * 1024;
 const CATCH_UP_EVERY_MS = 100;
+const SHARE_OF_A_BUSY_TURN = 0.25;
 
 const isReading = ({socket}) => socket.conn.transport.writable;
 
@@ -16,6 +17,17 @@ const charge = (member, characters) => {
   if (data.unread > MOST_UNREAD_CHARACTERS) {
     conn.close(true);
   }
+};
+
+/**
+ * Lets all other work run, and gives the time until which sending may then go on. On a busy
+ * process a turn is long, and at one slice a turn a price would take seconds to go round.
+ */
+const giveWay = async () => {
+  const pausedAt = performance.now();
+  await nextTurn();
+  const now = performance.now();
+  return now + (now - pausedAt) * SHARE_OF_A_BUSY_TURN;
 };
 
 /**
@@ -46,7 +58,7 @@ export const createOutbox = ({sockets: {io}, clock, log}, members) => {
     posted += 1;
     const number = posted;
     return inOrder(async () => {
-      await nextTurn();
+      let turnEndsAt = await giveWay();
       const payload = readPayload();
       const characters = JSON.stringify(payload).length;
       const sliceSize = Math.min(SLICE_SOCKETS, SLICE_CHARACTERS / characters);
@@ -59,7 +71,9 @@ export const createOutbox = ({sockets: {io}, clock, log}, members) => {
         ) {
           emit(slice, event, payload, characters);
           slice = [];
-          await nextTurn();
+          if (performance.now() >= turnEndsAt) {
+            turnEndsAt = await giveWay();
+          }
         }
       }
       emit(slice, event, payload, characters);

@@ -37,7 +37,10 @@ export const sendSnapshots = async (
   for (const host of newcomers.filter(({userId}) => userId === sellerId)) {
     hostParts.set(host, {
       bids: stage.item ? await feed.snapshotFor(host, stage.item.id) : [],
-      mutedIds: [...stage.mutedIds],
+      mutedPeople: await db.rows(
+        'SELECT id, display_name FROM users WHERE id = ANY($1) ORDER BY display_name',
+        [[...stage.mutedIds]],
+      ),
     });
   }
 
