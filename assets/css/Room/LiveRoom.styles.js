@@ -1,3 +1,4 @@
+import {Animated} from 'react-native';
 import styled, {css} from 'styled-components/native';
 import Touchable from '../../../components/Kit/Touchable';
 import {
@@ -134,4 +135,12 @@ export const Dock = styled.View`
   border-top-left-radius: ${radius('xl')};
   border-top-right-radius: ${radius('xl')};
   background-color: ${color('sunken')};
+`;
+
+export const Scrap = styled(Animated.View)`
+  position: absolute;
+  top: -20px;
+  width: 8px;
+  height: 14px;
+  border-radius: 2px;
 `;
