@@ -169,3 +169,18 @@ test("a win outlives its seller's account, without the contact", async () => {
   );
   await expect(phone.button(/^Call/)).toBeHidden();
 });
+
+test('offers that fail to load can be retried, and hide no win meanwhile', async () => {
+  const {winner} = await sale();
+  const phone = await openWon(winner);
+  await phone.page.route('**/me/offers', route => route.abort());
+  await phone.page.reload();
+  const notice = phone.text("We couldn't check for second chances.");
+  await expect(notice).toBeVisible();
+  await expect(phone.role('article', TITLE)).toBeVisible();
+
+  await Promise.all([
+    phone.page.waitForRequest('**/me/offers'),
+    phone.button('Retry').click(),
+  ]);
+});
