@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {randomUUID} from 'node:crypto';
 import {LIMITS} from '@dallal/rules/limits';
+import {enter} from '../support/auction.js';
 import {
   outcomeOf,
   people,
@@ -9,7 +10,7 @@ import {
   scheduledShow,
 } from '../support/sales.js';
 import {startServer} from '../support/server.js';
-import {draftShow} from '../support/shows.js';
+import {draftShow, liveShow} from '../support/shows.js';
 
 const server = await startServer();
 after(() => server.stop());
@@ -149,6 +150,18 @@ test('while live, pending lots can be added, edited and reordered, and the other
     '3: Watch 3',
     '4: Omega',
   ]);
+});
+
+test('everyone in the room hears that the lineup has changed', async () => {
+  const [seller, buyer] = await people(server, 'Salem', 'Amal');
+  const show = await liveShow(seller);
+  const phones = await Promise.all(
+    Array.from({length: 12}, () => enter(server, buyer, show)),
+  );
+  await seller.post(`/shows/${show.id}/items`, formLike(show.items[0]));
+  for (const phone of phones) {
+    assert.deepEqual(await phone.hear('refresh'), {topics: ['Show']});
+  }
 });
 
 test('an unsold lot runs again once, and a sold one not at all', async () => {

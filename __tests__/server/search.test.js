@@ -131,6 +131,12 @@ test('pages hold each match once, even when several of its words match', async (
   }
 });
 
+test('a title that folds into a very long word, or into none, can still be listed', async () => {
+  const long = '㌖'.repeat(120);
+  await liveShow(await server.person('Salem'), titled(long, '⌚'));
+  assert.deepEqual(await find('items', '㌖'), [long]);
+});
+
 test('an empty or overlong search, and a made-up cursor, are refused', async () => {
   for (const query of ['q=%20', `q=${'a'.repeat(101)}`, 'q=a&cursor=x']) {
     assert.equal(await outcomeOf(buyer, 'GET', `/search?${query}`), 'invalid');

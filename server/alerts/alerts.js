@@ -38,6 +38,10 @@ export const addAlerts = (core, {pushGateway}) => {
     ),
   );
 
+  // Two people deleted at once may each hold an alert that names the other. Waiting for those
+  // would deadlock, so a deletion leaves whatever is locked to this job.
+  jobs.define('drop_alerts_naming', ({userId}) => dropAlertsNaming(db, userId));
+
   const reminderKey = show => `reminder:${show.id}`;
   const lineupChanged = (tx, showId) => jobs.add(tx, 'call_lots', {showId});
 
@@ -62,6 +66,9 @@ export const addAlerts = (core, {pushGateway}) => {
     offerChanged: (tx, {id, status}) =>
       raise(tx, status === 'open' ? 'offer' : `offer_${status}`, id),
     // Their device tokens and their own alerts go with their sessions.
-    eraseUser: dropAlertsNaming,
+    async eraseUser(tx, userId) {
+      await dropAlertsNaming(tx, userId, 'SKIP LOCKED');
+      await jobs.add(tx, 'drop_alerts_naming', {userId});
+    },
   };
 };

@@ -25,8 +25,13 @@ const HOLD = `
       held_at = now(), received = false
     WHERE held.id <> excluded.id`;
 
-export const dropAlertsNaming = (tx, userId) =>
-  tx.rows('DELETE FROM held_alerts WHERE named_id = $1', [userId]);
+export const dropAlertsNaming = (tx, userId, whenLocked = '') =>
+  tx.rows(
+    `DELETE FROM held_alerts WHERE (session_id, collapse_key) IN (
+       SELECT session_id, collapse_key FROM held_alerts WHERE named_id = $1 FOR UPDATE ${whenLocked}
+     )`,
+    [userId],
+  );
 
 /**
  * The PushGateway that needs no vendor. It holds each alert in PostgreSQL, and offers it over

@@ -10,6 +10,11 @@ export const addSettling = ({http, db, clock}, {alerts, auction, announce}) => {
       {schema: {summary, params: byId, response: {200: Done}}},
       ({user, params}) =>
         db.transaction(async tx => {
+          // Accounts are locked before shows, or this could deadlock with the buyer's deletion.
+          await tx.rows(
+            'SELECT FROM users WHERE id = (SELECT winner_id FROM items WHERE id = $1) FOR KEY SHARE',
+            [params.id],
+          );
           const {show, item} = await lockItem(tx, params.id);
           ownedBy(user, show);
           if (item.status !== 'sold') {
