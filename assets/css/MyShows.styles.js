@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import SectionTitle from '../../components/Kit/SectionTitle';
-import {centered, color, radius, space} from './tokens';
+import {centered, color, radius, space, target} from './tokens';
 
 export const GroupTitle = styled(SectionTitle)`
   margin-top: ${({$first}) => space($first ? 0 : 2)};
@@ -21,6 +21,10 @@ export const Summary = styled.View`
   padding-top: ${space(3)};
   padding-bottom: ${space(3)};
   padding-start: ${space(3)};
+`;
+
+export const Spinner = styled.ActivityIndicator`
+  width: ${target};
 `;
 
 export const LotNumber = styled.View`

@@ -36,12 +36,18 @@ const BuyerContact = ({show, buyer, items, total}) => {
         <Stack grow gap={0}>
           <Text weight="medium">{format.name(buyer)}</Text>
           {buyer.phone && (
-            <Text selectable ltr variant="label" weight="regular" tone="muted">
+            <Text
+              selectable
+              ltr
+              maxScale={1.6}
+              variant="label"
+              weight="regular"
+              tone="muted">
               {format.phone(buyer.phone)}
             </Text>
           )}
           {buyer.contactEmail && (
-            <Text selectable ltr variant="caption" tone="muted">
+            <Text selectable ltr maxScale={1.6} variant="caption" tone="muted">
               {buyer.contactEmail}
             </Text>
           )}

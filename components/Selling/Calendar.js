@@ -70,7 +70,7 @@ const Calendar = ({value, today, earliest, latest, onPick}) => {
       <Days aria-hidden>
         {weeks[0].map(day => (
           <DaySlot key={day.day()}>
-            <Text variant="caption" tone="muted" maxScale={1.2}>
+            <Text variant="caption" tone="muted" maxScale={1}>
               {day.format('ddd')}
             </Text>
           </DaySlot>

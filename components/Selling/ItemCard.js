@@ -59,6 +59,7 @@ const ItemCard = ({
           <Price
             variant="label"
             tone="brand"
+            maxScale={1.6}
             amount={item.startPrice}
             currency={currency}
           />

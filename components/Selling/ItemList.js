@@ -82,6 +82,7 @@ const ItemList = ({show, editable, onRefresh}) => {
       <FlatList
         data={items}
         windowSize={7}
+        maxToRenderPerBatch={4}
         contentContainerStyle={itemsContent(theme)}
         refreshControl={refreshControl}
         renderItem={({item}) => (

@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useTheme} from 'styled-components/native';
+import {Spinner} from '../../assets/css/MyShows.styles';
 import useFormat from '../../hooks/useFormat';
 import ActionSheet from '../Kit/ActionSheet';
 import Card from '../Kit/Card';
@@ -21,12 +23,14 @@ const SCREEN_BY_STATUS = {
 const MyShowCard = ({show}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {colors} = useTheme();
   const format = useFormat();
   const [sheet, setSheet] = useState(null);
   const actions = useShowActions(show, {
     enter: navigation.navigate,
     onSchedule: () => setSheet('schedule'),
   });
+  const choices = Object.values(actions);
   const screen = SCREEN_BY_STATUS[show.status];
   const time = show.startedAt ?? show.scheduledAt;
   const openOptions = () => setSheet('options');
@@ -42,7 +46,12 @@ const MyShowCard = ({show}) => {
             ? () => navigation.navigate(screen, {showId: show.id})
             : openOptions
         }
-        onOptions={openOptions}>
+        onOptions={openOptions}
+        trailing={
+          choices.some(action => action?.loading) && (
+            <Spinner aria-label={t('kit.loading')} color={colors.brand} />
+          )
+        }>
         <Text variant="caption" tone="muted">
           {time ? format.when(time) : t('selling.myShows.private')}
         </Text>
@@ -56,7 +65,7 @@ const MyShowCard = ({show}) => {
       <ActionSheet
         visible={sheet === 'options'}
         title={show.title}
-        actions={Object.values(actions)}
+        actions={choices}
         onClose={closeSheet}
       />
       {sheet === 'schedule' && (

@@ -33,7 +33,13 @@ const Outcome = ({result, sold}) => {
   return (
     <>
       <Stack row wrap gap={1.5}>
-        {sold && <Price amount={result.finalPrice} currency={currency} />}
+        {sold && (
+          <Price
+            maxScale={1.6}
+            amount={result.finalPrice}
+            currency={currency}
+          />
+        )}
         {stage ? badge(stage) : <StatusPill status={status} />}
         {result.rerun && badge('rerun')}
       </Stack>

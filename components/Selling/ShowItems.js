@@ -21,7 +21,11 @@ const ShowItems = ({show, onDetails, onRefresh}) => {
   const closeSheet = () => setSheet(null);
   const toMyShows = () => navigation.popTo('Tabs', {screen: 'MyShows'});
   const {start, resume, schedule, ...others} = useShowActions(show, {
-    enter: navigation.replace,
+    // A slow answer can come after the editor was left, with nothing to replace.
+    enter: (...route) =>
+      navigation.isFocused()
+        ? navigation.replace(...route)
+        : navigation.navigate(...route),
     onSchedule: () => setSheet('schedule'),
     onRemoved: toMyShows,
   });

@@ -1,8 +1,9 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {v4 as uuid} from 'uuid';
 import {useUploadPhotoMutation} from '../../store/api/selling';
 import {moved} from '../../utils/order';
+import useMounted from './useMounted';
 
 /**
  * Uploads the photos of one form field: a list, or a single address when
@@ -14,14 +15,7 @@ const usePhotoUploads = ({control, getValues}, name, limit) => {
   const [uploadPhoto] = useUploadPhotoMutation();
   const [transfers, setTransfers] = useState({});
   const queue = useRef(Promise.resolve());
-  const onScreen = useRef(false);
-
-  useEffect(() => {
-    onScreen.current = true;
-    return () => {
-      onScreen.current = false;
-    };
-  }, []);
+  const mounted = useMounted();
 
   const listOf = value => [value ?? []].flat();
   const current = () => listOf(getValues(name));
@@ -35,7 +29,7 @@ const usePhotoUploads = ({control, getValues}, name, limit) => {
     const onProgress = progress => note(key, {uri, progress});
     onProgress(0);
     queue.current = queue.current.then(async () => {
-      if (!onScreen.current || !current().includes(key)) {
+      if (!mounted.current || !current().includes(key)) {
         return;
       }
       const {data, error} = await uploadPhoto({part, onProgress});

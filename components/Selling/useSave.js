@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
 import useToast from '../../hooks/useToast';
 import {showFieldErrors} from '../../utils/forms';
+import useMounted from './useMounted';
 
 /**
  * Saves an editor's form once its photos are up. `save(button)` resolves to the
@@ -14,6 +15,7 @@ const useSave = ({form, uploads, existing, create, edit, approve}) => {
   const [newId] = useState(uuid);
   const [saving, setSaving] = useState(null);
   const [failure, setFailure] = useState(null);
+  const mounted = useMounted();
   const busy = useRef(false);
   const sentBefore = useRef(false);
 
@@ -56,10 +58,15 @@ const useSave = ({form, uploads, existing, create, edit, approve}) => {
     setFailure(null);
     try {
       const {values} = await checkWithPhotos();
+      // The seller may have discarded the form while its photos were going up.
+      if (!mounted.current) {
+        return;
+      }
       if (!values) {
         toast.error(t('selling.checkFields'));
       } else if (!approve || (await approve(values))) {
-        return await send(values);
+        const saved = await send(values);
+        return mounted.current && saved;
       }
     } catch (refusal) {
       showFieldErrors(form.setError, refusal);

@@ -11,7 +11,7 @@ const patch = (url, data) => ({url, method: 'patch', data});
 // Each order waits for the one before it, so that the last tap is the one kept.
 let lastOrder = Promise.resolve();
 
-/** Pending items trade places. The others stay where they are. */
+/** The named items trade places. The others stay where they are. */
 const putInOrder = (show, itemIds) => {
   const byId = new Map(show.items.map(item => [item.id, item]));
   const queue = itemIds.map(id => byId.get(id)).filter(Boolean);
@@ -100,13 +100,27 @@ const sellingApi = api.injectEndpoints({
           );
           return lastOrder;
         },
-        onQueryStarted: ({showId, itemIds}, {dispatch, queryFulfilled}) => {
-          const {undo} = dispatch(
-            showsApi.util.updateQueryData('show', showId, show =>
-              putInOrder(show, itemIds),
-            ),
+        onQueryStarted: (
+          {showId, itemIds},
+          {dispatch, getState, queryFulfilled},
+        ) => {
+          const {endpoints, util} = showsApi;
+          const {data: before} = endpoints.show.select(showId)(getState());
+          const arrange = ids =>
+            dispatch(
+              util.updateQueryData('show', showId, show =>
+                putInOrder(show, ids),
+              ),
+            );
+
+          arrange(itemIds);
+          // A read that is already under way brings the old order back.
+          dispatch(util.getRunningQueryThunk('show', showId))?.then(() =>
+            arrange(itemIds),
           );
-          queryFulfilled.catch(undo);
+          queryFulfilled.catch(() =>
+            arrange(before.items.map(item => item.id)),
+          );
         },
         invalidatesTags: ITEM_TAGS,
       }),
