@@ -97,6 +97,16 @@ test('a link waits through a sign-in by phone, typed in Arabic digits', async ()
   await expect(phone.tab('الرئيسية')).toBeVisible();
 });
 
+test('a malformed link opens nothing', async () => {
+  const phone = await app.phone({user: await app.person('Noor')});
+  await openSettings(phone);
+  for (const id of ['..%2Fme', '%E0%A4%A', '-'.repeat(36), '']) {
+    await phone.openLink(links.show(id));
+  }
+  await phone.button('Back').click();
+  await expect(phone.button('Edit profile')).toBeVisible();
+});
+
 test('settings apply at once, reach the server and survive a restart', async () => {
   const user = await app.person('Noor');
   const phone = await app.phone({user});

@@ -42,6 +42,12 @@ test('a report reaches the operator as the show then stood, and the show is stop
   });
   await phone.button('Report this show').click();
   await expect(phone.button('Send report')).toBeDisabled();
+  await phone.role('radio', 'Something else').click();
+  await phone.field('What happened?').fill('The dial is wrong');
+  await phone.page.keyboard.press('Escape');
+  await phone.button('Keep editing').click();
+  await expect(phone.field('What happened?')).toHaveValue('The dial is wrong');
+  await phone.role('radio', 'Something else').click();
   await phone.role('radio', 'Fake or misdescribed goods').click();
   await phone.button('Send report').click();
   await expect(phone.text(/We'll look into your report/)).toBeVisible();

@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import Text from '../../components/Kit/Text';
 import {centered, size, space} from './tokens';
 
 export const Column = styled.View`
@@ -23,4 +24,8 @@ export const Logo = styled.Image`
 export const Form = styled.View`
   flex-grow: 1;
   gap: ${space(3)};
+`;
+
+export const Address = styled(Text)`
+  max-width: 100%;
 `;

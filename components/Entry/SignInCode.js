@@ -5,6 +5,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {z} from 'zod';
+import {Address} from '../../assets/css/SignIn.styles';
 import useFormat from '../../hooks/useFormat';
 import {useVerifyCodeMutation} from '../../store/api/account';
 import {sessionEnded} from '../../store/session';
@@ -61,19 +62,19 @@ const SignInCode = ({navigation, route}) => {
         onPress: submit,
       }}>
       <Card>
-        <Stack row gap={1}>
-          <Stack grow gap={0}>
-            <Text tone="muted">{t('entry.sentTo')}</Text>
-            <Text ltr weight="semibold">
+        <Stack gap={0}>
+          <Text tone="muted">{t('entry.sentTo')}</Text>
+          <Stack row wrap gap={0} justify="space-between">
+            <Address ltr weight="semibold" maxScale={1.4}>
               {isEmail(identifier) ? identifier : format.phone(identifier)}
-            </Text>
+            </Address>
+            <Button
+              small
+              variant="ghost"
+              label={t('entry.change')}
+              onPress={() => navigation.goBack()}
+            />
           </Stack>
-          <Button
-            small
-            variant="ghost"
-            label={t('entry.change')}
-            onPress={() => navigation.goBack()}
-          />
         </Stack>
         <CodeField
           control={control}

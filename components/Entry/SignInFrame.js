@@ -56,7 +56,7 @@ const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
               maxScale={1.3}>
               {t('entry.name')}
             </Text>
-            <Text tone="muted" align="center">
+            <Text tone="muted" align="center" maxScale={1.3}>
               {t('entry.tagline')}
             </Text>
           </Brand>

@@ -4,7 +4,7 @@ import {useCallback, useEffect, useRef} from 'react';
 import {useServices} from '../../context/ServicesContext';
 
 // Anyone can send a link, and its id goes into the address of a request.
-const SHOW_ID = ':showId([0-9a-f-]{36})';
+const SHOW_ID = `:showId(${[8, 4, 4, 4, 12].map(n => `[0-9a-f]{${n}}`).join('-')})`;
 
 const PATHS = {
   screens: {

@@ -3,6 +3,7 @@ import {LIMITS} from '@dallal/rules/limits';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import useConfirmDiscard from '../../hooks/useConfirmDiscard';
 import Button from '../Kit/Button';
 import Sheet from '../Kit/Sheet';
 import Text from '../Kit/Text';
@@ -12,7 +13,12 @@ const reasonForm = reportForm.pick({reason: true});
 
 const SuspendSheet = ({name, isSaving, onSuspend, onClose}) => {
   const {t} = useTranslation();
-  const {control, handleSubmit} = useForm({
+  const confirmDiscard = useConfirmDiscard();
+  const {
+    control,
+    handleSubmit,
+    formState: {isDirty},
+  } = useForm({
     resolver: zodResolver(reasonForm),
     defaultValues: {reason: ''},
   });
@@ -21,7 +27,7 @@ const SuspendSheet = ({name, isSaving, onSuspend, onClose}) => {
     <Sheet
       visible
       title={t('operator.suspend.title', {name})}
-      onClose={onClose}
+      onClose={() => confirmDiscard(isDirty, onClose)}
       footer={
         <Button
           tone="danger"

@@ -8,6 +8,7 @@ import {Reason} from '../../assets/css/ReportSheet.styles';
 import {REPORT_REASONS} from '../../constants/reportReasons';
 import useToast from '../../hooks/useToast';
 import {useSendReportMutation} from '../../store/api/moderation';
+import useConfirmDiscard from '../../hooks/useConfirmDiscard';
 import Button from '../Kit/Button';
 import Icon from '../Kit/Icon';
 import Sheet from '../Kit/Sheet';
@@ -22,13 +23,21 @@ const ReportSheet = ({target, onClose}) => {
   const toast = useToast();
   const [chosen, setChosen] = useState(null);
   const [sendReport, {isLoading}] = useSendReportMutation();
-  const {control, handleSubmit} = useForm({
+  const confirmDiscard = useConfirmDiscard();
+  const {
+    control,
+    handleSubmit,
+    formState: {isDirty},
+  } = useForm({
     resolver: zodResolver(reportForm),
     defaultValues: {...target, reason: ''},
   });
   const reasons = REPORT_REASONS.filter(({fits}) =>
     fits.includes(target.targetType),
   );
+
+  // The list folds away while the user writes, to leave room for the keyboard.
+  const isWriting = chosen === OTHER;
 
   const send = async report => {
     const {error} = await sendReport(report);
@@ -44,14 +53,14 @@ const ReportSheet = ({target, onClose}) => {
     <Sheet
       visible
       title={t(`shell.report.title.${target.targetType}`)}
-      onClose={onClose}
+      onClose={() => confirmDiscard(isDirty, onClose)}
       footer={
         <Button
           label={t('shell.report.send')}
           disabled={!chosen}
           loading={isLoading}
           onPress={
-            chosen === OTHER
+            isWriting
               ? handleSubmit(send)
               : () => send({...target, reason: chosen.key})
           }
@@ -59,9 +68,10 @@ const ReportSheet = ({target, onClose}) => {
       }>
       <Text tone="muted">{t('shell.report.intro')}</Text>
       <Stack gap={2} role="radiogroup" aria-label={t('shell.report.reason')}>
-        {[...reasons, OTHER].map(reason => {
+        {[...(isWriting ? [] : reasons), OTHER].map(reason => {
           const checked = reason === chosen;
           const tone = checked ? 'brand' : 'muted';
+          const mark = checked ? 'radio-button-on' : 'radio-button-off';
           return (
             <Reason
               key={reason.key}
@@ -71,17 +81,14 @@ const ReportSheet = ({target, onClose}) => {
               title={t(`shell.report.reasons.${reason.key}`)}
               leading={<Icon name={reason.icon} tone={tone} />}
               trailing={
-                <Icon
-                  name={checked ? 'radio-button-on' : 'radio-button-off'}
-                  tone={tone}
-                />
+                <Icon name={isWriting ? 'chevron-down' : mark} tone={tone} />
               }
-              onPress={() => setChosen(reason)}
+              onPress={() => setChosen(isWriting ? null : reason)}
             />
           );
         })}
       </Stack>
-      {chosen === OTHER && (
+      {isWriting && (
         <TextField
           autoFocus
           multiline

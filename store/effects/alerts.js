@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {AppState} from 'react-native';
 import {scheduleReminders} from '../../service/reminders';
 import {alertsApi, registerDevice} from '../api/alerts';
 import {selectHasProfile, selectMe, selectToken} from '../session';
@@ -31,12 +32,13 @@ export const followAlerts = ({store, services, connection, i18n}) => {
     last = last.then(task).catch(console.warn);
   };
 
-  // Tried again at each connect: the server may have been out of reach, or
-  // the user may since have allowed notifications in the phone's Settings.
+  // Tried again at each connect and each return to the app: the server may
+  // have been out of reach, or notifications since allowed in Settings.
   let isRegistered = false;
   const registerIfAllowed = async () => {
     if (
       !isRegistered &&
+      selectToken(store.getState()) &&
       (await permissions.check('notifications')) === 'granted'
     ) {
       const {error} = await store.dispatch(registerDevice());
@@ -50,7 +52,10 @@ export const followAlerts = ({store, services, connection, i18n}) => {
     await notifications.display({id, title, body, link});
   };
 
+  const appState = AppState.addEventListener('change', registerIfAllowed);
+
   return stopAll([
+    () => appState.remove(),
     watch(store, selectLocale, lng =>
       inTurn(() => notifications.nameChannel(i18n.t('shell.channel', {lng}))),
     ),
