@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Label} from '../../assets/css/Kit/Controls.styles';
 import {ItemSlot, Terms} from '../../assets/css/ShowEditor.styles';
 import useFormat from '../../hooks/useFormat';
+import {timerText} from '../../utils/timer';
 import Badge from '../Kit/Badge';
 import Card from '../Kit/Card';
 import Icon from '../Kit/Icon';
@@ -13,7 +14,6 @@ import Stack from '../Kit/Stack';
 import StatusPill from '../Kit/StatusPill';
 import Text from '../Kit/Text';
 import PhotoRow from './PhotoRow';
-import {timerText} from './wording';
 
 const ItemCard = ({
   item,

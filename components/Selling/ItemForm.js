@@ -17,7 +17,7 @@ import ItemFields from './ItemFields';
 import SaveBar from './SaveBar';
 import usePhotoUploads from './usePhotoUploads';
 import useSave from './useSave';
-import {typedAmount} from './wording';
+import {typedAmount} from './typedAmount';
 
 const FIRST_TIMER_SEC = 30;
 

@@ -19,7 +19,7 @@ import ShowFields from './ShowFields';
 import useCurrencyCheck from './useCurrencyCheck';
 import usePhotoUploads from './usePhotoUploads';
 import useSave from './useSave';
-import {typedAmount} from './wording';
+import {typedAmount} from './typedAmount';
 
 const asTyped = show => ({
   title: show.title ?? '',

@@ -2,11 +2,11 @@ import {TIMER_PRESETS} from '@dallal/rules/catalogue';
 import {cleanFigure} from '@dallal/rules/text';
 import {useTranslation} from 'react-i18next';
 import useField from '../../hooks/useField';
+import {timerText} from '../../utils/timer';
 import ChipChoices from '../Kit/ChipChoices';
 import Field from '../Kit/Field';
 import Input from '../Kit/Input';
 import Text from '../Kit/Text';
-import {timerText} from './wording';
 
 const TimerField = props => {
   const {t} = useTranslation();

@@ -1,3 +1,4 @@
+/** A lot's timer in words: "30 s", "2 min", or "Manual" for null. */
 export const timerText = (t, seconds) => {
   if (seconds === null) {
     return t('selling.timer.manual');
@@ -6,6 +7,3 @@ export const timerText = (t, seconds) => {
     ? t('selling.timer.inMinutes', {count: seconds / 60})
     : t('selling.timer.inSeconds', {seconds});
 };
-
-/** An amount as a person would type it: 12.5 for "12.500", and '' for none. */
-export const typedAmount = decimal => decimal?.replace(/\.?0+$/, '') ?? '';
