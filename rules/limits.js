@@ -25,6 +25,7 @@ export const LIMITS = {
   pageRows: 30,
   bidRate: {perSecond: 10, burst: 20},
   chatRate: {perSecond: 1, burst: 5},
+  roomChatRate: {perSecond: 100, burst: 500},
   budgetRate: {perSecond: 1, burst: 10},
   eventRate: {perSecond: 20, burst: 200},
   codeDigits: 6,

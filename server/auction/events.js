@@ -36,13 +36,13 @@ export const addEvents = ({sockets, refresh}, {engine, metrics}) => {
   );
   onBuyer(
     'bid:max',
-    {itemId: id, amount: figure.nullable()},
+    {itemId: id, amount: figure.nullable(), expiresAt: time.nullish()},
     bidRate,
     engine.setMaximum,
   );
   onBuyer(
     'budget:set',
-    {showId: id, amount: figure.nullable()},
+    {showId: id, amount: figure.nullable(), expiresAt: time.nullish()},
     createRateLimit(LIMITS.budgetRate),
     (budget, from) => engine.setBudget({...budget, userId: from.user.id}, from),
   );

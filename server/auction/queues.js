@@ -59,6 +59,14 @@ export const createQueues = ({db, clock, log, onCommit}) => {
       return queue.add(entry);
     },
 
+    waitingSince: () =>
+      Object.fromEntries(
+        Array.from(shows, ([showId, {queue}]) => [
+          showId,
+          queue.first()?.arrivedAt,
+        ]),
+      ),
+
     answeredBefore: (showId, time) =>
       shows.get(showId)?.queue.answered(entry => entry.arrivedAt < time),
   };

@@ -34,6 +34,7 @@ export const createBatchQueue = ({
 
   return {
     size: () => jobs.length,
+    first: () => jobs[0]?.entry,
 
     add(entry) {
       const job = {entry, answer: null, resolve: null, reject: null};

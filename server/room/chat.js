@@ -110,6 +110,9 @@ export const addChat = ({db, sockets}, {onPosted, onRemoved}) => {
   const removeMessage = messageId =>
     remove({where: 'id = $1 AND NOT removed', value: messageId});
 
+  // Every message goes to the whole room, so a room takes no more than it can be given.
+  const roomTakes = createRateLimit(LIMITS.roomChatRate);
+
   sockets.on(
     'chat:send',
     {
@@ -120,6 +123,9 @@ export const addChat = ({db, sockets}, {onPosted, onRemoved}) => {
       requireProfile(user);
       if (queue.size() >= MOST_WAITING) {
         throw refuseInGeneral('unavailable');
+      }
+      if (!roomTakes(showId, arrivedAt)) {
+        throw refuseInGeneral('rate_limited');
       }
       return queue.add({
         showId,

@@ -1,14 +1,14 @@
 const MOST_IN_A_PACKET = 100;
 const MOST_IN_A_SNAPSHOT = 50;
-const MOST_REMOVALS = 1000;
 
-const newest = (removed, most) => `(
+const AFTER = `
   SELECT m.seq, m.removed, m.id, m.show_id, m.user_id, u.display_name, m.text, m.created_at
   FROM chat_messages m JOIN users u ON u.id = m.user_id
-  WHERE m.show_id = $1 AND m.seq > $2 AND m.removed = ${removed}
-  ORDER BY m.seq DESC LIMIT ${most})`;
+  WHERE m.show_id = $1 AND m.seq > $2`;
 
-const CHANGES = `${newest(false, MOST_IN_A_PACKET)} UNION ALL ${newest(true, MOST_REMOVALS)} ORDER BY seq`;
+const NEWEST = `
+  SELECT * FROM (${AFTER} AND NOT m.removed ORDER BY m.seq DESC LIMIT ${MOST_IN_A_SNAPSHOT}) newest ORDER BY seq`;
+const CHANGES = `${AFTER} ORDER BY m.seq LIMIT ${MOST_IN_A_PACKET}`;
 
 /** The same list, unless it holds a message by someone whom the member has blocked. */
 export const visibleTo = ({hiddenIds}, messages) =>
@@ -16,8 +16,9 @@ export const visibleTo = ({hiddenIds}, messages) =>
     ? messages.filter(({userId}) => !hiddenIds.has(userId))
     : messages;
 
-/** A room's recent chat. Of a burst too large for anyone to read, only the newest part is sent. */
-export const createChatWindow = ({db}, {showId, outbox}) => {
+/** A room's recent chat. It starts at the newest messages, and from there misses none. */
+export const createChatWindow = ({db}, {showId, outbox, onMore}) => {
+  let statement = NEWEST;
   const chat = {
     seq: 0,
     messages: [],
@@ -25,7 +26,8 @@ export const createChatWindow = ({db}, {showId, outbox}) => {
     delivery: undefined,
 
     async read() {
-      const rows = await db.rows(CHANGES, [showId, chat.seq]);
+      const rows = await db.rows(statement, [showId, chat.seq]);
+      statement = CHANGES;
       const messageIds = rows.filter(row => row.removed).map(row => row.id);
       const posted = rows
         .filter(row => !row.removed)
@@ -41,6 +43,9 @@ export const createChatWindow = ({db}, {showId, outbox}) => {
       }
       if (posted.length > 0) {
         chat.delivery = outbox.sendList('chat:message', posted, visibleTo);
+      }
+      if (rows.length === MOST_IN_A_PACKET) {
+        onMore();
       }
     },
   };

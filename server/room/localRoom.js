@@ -30,7 +30,11 @@ export const openLocalRoom = (core, showId) => {
   const seated = () => [...members.values()].filter(isSeated);
 
   const outbox = createOutbox(core, members);
-  const chat = createChatWindow(core, {showId, outbox});
+  const chat = createChatWindow(core, {
+    showId,
+    outbox,
+    onMore: () => chatPacer.request(),
+  });
   const feed = createFeed(core, {outbox, hosts});
   const stage = createStage(core, {
     showId,
