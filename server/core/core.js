@@ -6,6 +6,7 @@ import {createJobs} from './jobs.js';
 import {addMonitoring} from './monitoring.js';
 import {createPeers} from './peers.js';
 import {createQuotas} from './quotas.js';
+import {shareRates} from './rate.js';
 import {createRefresh} from './refresh.js';
 import {createSockets} from './sockets.js';
 
@@ -64,5 +65,6 @@ export const createCore = async ({settings, clock, logStream}) => {
     },
   };
   addMonitoring(core);
+  shareRates(core);
   return core;
 };

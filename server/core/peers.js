@@ -41,6 +41,12 @@ export const createPeers = ({settings, sockets: {io}, log}) => {
     tell(name, payload) {
       io.serverSideEmit(name, payload);
     },
+    /** The same for something bulky, which a process that has heard of no other need not send. */
+    async tellIfAny(name, payload) {
+      if ((await io.sockets.adapter.serverCount().catch(report)) > 1) {
+        io.serverSideEmit(name, payload);
+      }
+    },
     on(name, handle) {
       io.on(name, guarded(handle));
     },

@@ -49,6 +49,7 @@ export const createSockets = ({http, clock, log}) => {
   const sockets = {
     io,
     eventNames: () => [...events.keys()],
+    rateOf: name => events.get(name).rate ?? usualRate,
 
     /**
      * `handle(payload, {socket, user, arrivedAt})` is called in order of arrival. It gives the
