@@ -29,15 +29,6 @@ export const addAlerts = (core, {pushGateway}) => {
     }),
   );
 
-  // The job library would leave a killed process's jobs locked for four hours, long after an
-  // alert is any use. No living process holds one of ours for a minute, and all are safe to repeat.
-  jobs.every('* * * * *', 'reclaim_jobs', () =>
-    db.rows(
-      `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by)) FROM graphile_worker.jobs
-       WHERE locked_at < now() - interval '1 minute' AND attempts < max_attempts`,
-    ),
-  );
-
   // Two people deleted at once may each hold an alert that names the other. Waiting for those
   // would deadlock, so a deletion leaves whatever is locked to this job.
   jobs.define('drop_alerts_naming', ({userId}) => dropAlertsNaming(db, userId));
