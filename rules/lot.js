@@ -11,7 +11,8 @@ export const closingTime = (timerSec, now) =>
 export const isOverdue = ({closesAt}, time) =>
   closesAt !== null && time >= closesAt;
 
-const withTimeToAnswer = ({closesAt}, now) =>
+/** The deadline, moved back if the others would have less than ten seconds to answer. */
+export const withTimeToAnswer = ({closesAt}, now) =>
   closesAt === null ? null : Math.max(closesAt, now + ANTI_SNIPE_MS);
 
 /** `lot` is the show's open lot, or null. */

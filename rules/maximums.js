@@ -87,6 +87,20 @@ export const playBid = (lot, bid, now) => {
   };
 };
 
+/**
+ * A void takes back the `unwound` bids that others had been forced to. Their owners still stand
+ * behind them, so each bids afresh up to that amount even if their maximum has gone since.
+ */
+export const standBehind = (lot, unwound) =>
+  unwound.reduce((next, {bidder, amount}) => {
+    const isOwn = maximum => maximum.bidder.id === bidder.id;
+    if (next.maximums.find(isOwn)?.ceiling >= amount) {
+      return next;
+    }
+    const others = next.maximums.filter(maximum => !isOwn(maximum));
+    return {...next, maximums: [{bidder, ceiling: amount}, ...others]};
+  }, lot);
+
 /** A leader can lower their maximum to what is already bid. Anyone else must be able to bid. */
 export const lowestMaximum = (lot, bidderId) =>
   lot.leader?.id === bidderId ? lot.highBid : minimumBid(lot);

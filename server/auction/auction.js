@@ -50,15 +50,14 @@ export const addAuction = (core, {room, alerts}) => {
     }
   };
 
+  const lastCall = createLastCall({...core, db}, () => engine.waitingSince());
   const engine = createEngine({
     db,
     clock,
     log,
     alerts,
     refresh,
-    lastCall: createLastCall(core, (showId, time) =>
-      engine.answeredBefore(showId, time),
-    ),
+    lastCall: lastCall.wait,
     onCommit: tellRoom,
   });
   const metrics = createMetrics(core, engine);
@@ -68,10 +67,12 @@ export const addAuction = (core, {room, alerts}) => {
   );
   addEvents(core, {engine, metrics});
 
+  core.onStart(lastCall.start);
   core.onStart(deadlines.start);
   core.onStop(async () => {
     await deadlines.stop();
     await engine.stop();
+    await lastCall.stop();
     await db.close();
   });
 

@@ -1,5 +1,5 @@
-import {isOverdue, voidBidder} from '@dallal/rules/lot';
-import {settleMaximums} from '@dallal/rules/maximums';
+import {isOverdue, takesBids, voidBidder} from '@dallal/rules/lot';
+import {settleMaximums, standBehind} from '@dallal/rules/maximums';
 import {parseAmount, toDecimal, toMinor} from '@dallal/rules/money';
 import {found} from '../core/refusal.js';
 import {IS_WITHDRAWN, loadAuction} from './load.js';
@@ -10,17 +10,18 @@ import {storeOutcome} from './store.js';
 // Acts that change who may bid and how far. Each runs with the auction locked, and takes
 // the `turn` ({tx, arrivedAt, now}) and the auction as it stands.
 
-/** Lets the maximums on the open lot bid, after a change to the lot or to what they may spend. */
-export const rebid = async ({tx, arrivedAt, now}, {show}) => {
+const letMaximumsBid = async ({tx, arrivedAt, now}, show, unwound) => {
   const auction = await loadAuction(tx, show.id);
-  if (!auction.lot || isOverdue(auction.lot, arrivedAt)) {
-    return auction;
+  if (auction.lot && !isOverdue(auction.lot, arrivedAt)) {
+    const move = settleMaximums(standBehind(auction.lot, unwound), now);
+    if (move.automatic.length > 0) {
+      await storeOutcome(tx, applyMove(startOutcome(auction), move, now));
+    }
   }
-  const move = settleMaximums(auction.lot, now);
-  return move.automatic.length === 0
-    ? auction
-    : storeOutcome(tx, applyMove(startOutcome(auction), move, now));
 };
+
+/** Lets the maximums on the open lot bid, after a change to the lot or to what they may spend. */
+export const rebid = (turn, {show}) => letMaximumsBid(turn, show, []);
 
 const readStanding = async (tx, {show, lot}) => {
   const rows = await tx.rows(
@@ -49,6 +50,7 @@ const voidUser = async (turn, auction, userId) => {
   if (voided.length === 0) {
     return undefined;
   }
+  const unwound = voided.filter(bid => bid.bidder.id !== userId);
   const {revision} = await storeOutcome(tx, {...startOutcome(auction), lot});
   await tx.rows(
     `WITH voided AS (UPDATE bids SET voided_at = $6 WHERE id = ANY($7)),
@@ -60,22 +62,20 @@ const voidUser = async (turn, auction, userId) => {
       revision,
       lot.id,
       userId,
-      voided.filter(bid => bid.bidder.id !== userId).map(bid => bid.id),
+      unwound.map(bid => bid.id),
       new Date(now),
       voided.map(bid => bid.id),
     ],
   );
-  return rebid(turn, auction);
-};
-
-export const requireOpen = ({lot}, itemId) => {
-  if (lot?.id !== itemId) {
-    throw refuse('lot_not_open');
-  }
+  await letMaximumsBid(turn, auction.show, unwound);
+  return loadAuction(tx, auction.show.id);
 };
 
 export const voidBids = async (turn, auction, {itemId, userId}) => {
-  requireOpen(auction, itemId);
+  // Past the deadline the winner is settled, even if the close has been held up.
+  if (!takesBids(auction.lot, {itemId, arrivedAt: turn.arrivedAt})) {
+    throw refuse('lot_not_open');
+  }
   if (!(await voidUser(turn, auction, userId))) {
     throw refuse('nothing_to_void');
   }
@@ -85,7 +85,8 @@ export const voidBids = async (turn, auction, {itemId, userId}) => {
 export const voidWithdrawn = async (turn, auction) => {
   const withdrawn = await turn.tx.rows(
     `SELECT id FROM users u WHERE ${IS_WITHDRAWN} AND id = ANY(ARRAY(
-       SELECT unnest(ARRAY[bidder_id, rival_id]) FROM bids WHERE item_id = $1 AND accepted AND voided_at IS NULL))`,
+       SELECT unnest(ARRAY[bidder_id, rival_id]) FROM bids WHERE item_id = $1 AND accepted AND voided_at IS NULL))
+     ORDER BY coalesce(deleted_at, suspended_at)`,
     [auction.lot?.id],
   );
   let after = auction;

@@ -18,9 +18,11 @@ export const createDirectory = db => {
     'SELECT id AS show_id, seller_id FROM shows WHERE id = $1',
   );
   let line = Promise.resolve();
+  const lastInLine = new Map();
 
   return {
-    known: itemId => items.get(itemId),
+    /** Gives nothing while others wait in line for the same item, whom the caller would overtake. */
+    known: itemId => (lastInLine.has(itemId) ? undefined : items.get(itemId)),
 
     /** Reads at once, but answers in the order of asking, so that what came first is queued first. */
     find({itemId, showId}) {
@@ -28,7 +30,10 @@ export const createDirectory = db => {
       const entry = Promise.allSettled([line, lookup])
         .then(() => lookup)
         .then(found);
-      line = Promise.allSettled([entry]);
+      lastInLine.set(itemId, entry);
+      line = Promise.allSettled([entry]).then(
+        () => lastInLine.get(itemId) === entry && lastInLine.delete(itemId),
+      );
       return entry;
     },
 

@@ -6,6 +6,15 @@ import {createLotActs} from './lots.js';
 import {createQueues} from './queues.js';
 import {refuse} from './refusals.js';
 
+const expiryOf = ({expiresAt}) =>
+  expiresAt ? Date.parse(expiresAt) : Infinity;
+
+/** A maximum or a budget that a stalled link delivers late could undo a newer one. */
+const unlessExpired = set => async (payload, from) =>
+  from.arrivedAt > expiryOf(payload)
+    ? refuse('bid_expired').body
+    : set(payload, from);
+
 /**
  * The auctions of one process, with no sockets and no timers. A call takes its payload and
  * `{user, arrivedAt}`; one that the server makes for itself has no user.
@@ -83,17 +92,13 @@ export const createEngine = ({
   };
 
   return {
-    placeBid: (bid, from) =>
-      submit(
-        'bid',
-        bid,
-        bid.expiresAt ? Date.parse(bid.expiresAt) : Infinity,
-        from,
-      ),
+    placeBid: (bid, from) => submit('bid', bid, expiryOf(bid), from),
     /** The same bid, already expired: it finds the first answer, or makes sure that there is no other. */
     checkBid: (bid, from) => submit('check', bid, -Infinity, from),
-    setMaximum: (maximum, from) => submit('maximum', maximum, Infinity, from),
-    setBudget: queued(bidders.setBudget, {byAnyone: true}),
+    setMaximum: unlessExpired((maximum, from) =>
+      submit('maximum', maximum, Infinity, from),
+    ),
+    setBudget: unlessExpired(queued(bidders.setBudget, {byAnyone: true})),
 
     openLot: queued(lots.open),
     closeLot: queued(lots.close, {closes: true}),
@@ -110,6 +115,8 @@ export const createEngine = ({
     rebid: queued(bidders.rebid),
 
     answeredBefore,
+    /** When the oldest unanswered entry of each show arrived. */
+    waitingSince: () => directory.caughtUp().then(queues.waitingSince),
     depth: queues.depth,
     showIds: queues.showIds,
     release: queues.release,

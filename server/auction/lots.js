@@ -1,6 +1,6 @@
 import {closingTime, isOverdue, resultOf} from '@dallal/rules/lot';
 import {toDecimal} from '@dallal/rules/money';
-import {rebid, requireOpen, voidWithdrawn} from './bidders.js';
+import {rebid, voidWithdrawn} from './bidders.js';
 import {refuse} from './refusals.js';
 
 const requireLive = show => {
@@ -39,9 +39,9 @@ export const createLotActs = ({alerts, refresh}) => {
       ],
     );
 
-  const hammer = async (turn, standing) => {
+  const hammer = async (turn, before) => {
     // Word of a deletion or a suspension may not have reached this queue yet.
-    const auction = await voidWithdrawn(turn, standing);
+    const auction = await voidWithdrawn(turn, before);
     const result = resultOf(auction.lot);
     await finish(turn, auction, result);
     if (result.status === 'sold') {
@@ -97,13 +97,15 @@ export const createLotActs = ({alerts, refresh}) => {
     },
 
     async close(turn, auction, {itemId}) {
-      requireOpen(auction, itemId);
+      if (auction.lot?.id !== itemId) {
+        throw refuse('lot_not_open');
+      }
       await hammer(turn, auction);
     },
 
     /** A bid or a void ahead of it in the queue may have put the deadline back. */
-    async closeIfOverdue(turn, standing, {onClosed}) {
-      const auction = await voidWithdrawn(turn, standing);
+    async closeIfOverdue(turn, before, {onClosed}) {
+      const auction = await voidWithdrawn(turn, before);
       if (auction.lot && isOverdue(auction.lot, turn.arrivedAt)) {
         await hammer(turn, auction);
         turn.tx.afterCommit(() => onClosed(turn.now - auction.lot.closesAt));

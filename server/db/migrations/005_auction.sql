@@ -56,3 +56,16 @@ CREATE TABLE budgets (
   PRIMARY KEY (show_id, user_id)
 );
 CREATE INDEX ON budgets (user_id);
+
+-- How far each server process has got with the bids that reached it. A close waits for them all.
+CREATE TABLE auctioneers (
+  id uuid PRIMARY KEY,
+  -- The connection that it last reported on, which ends if the process is killed.
+  backend integer NOT NULL,
+  seen_at instant NOT NULL DEFAULT now(),
+  -- When it last reached the database again after being cut off.
+  back_at instant,
+  -- All that arrived before this is answered, except in the shows that `waiting_since` gives an earlier time.
+  answered_until instant NOT NULL,
+  waiting_since json NOT NULL
+) WITH (fillfactor = 50);
