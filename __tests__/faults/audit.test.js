@@ -45,6 +45,7 @@ const soundSale = async () => {
       audit(db, {
         showId,
         bids: [{...bid, answer}],
+        maximums: [{itemId, userId: winner.id, amount: 200}],
         clients: [phone],
         wait: () => {},
       }),
@@ -96,7 +97,22 @@ for (const [fault, finding, plant] of [
   [
     'a bid past a maximum',
     /no maximum is passed/,
-    bySql('UPDATE maximums SET amount = 154 WHERE item_id = $1'),
+    bySql(
+      `WITH raised AS (UPDATE bids SET amount = 201 WHERE item_id = $1 AND seq = 3)
+       UPDATE items SET high_bid = 201, final_price = 201 WHERE id = $1`,
+    ),
+  ],
+  [
+    'an acknowledged maximum that is lost',
+    /maximum is kept/,
+    bySql('DELETE FROM maximums WHERE item_id = $1'),
+  ],
+  [
+    'a "yes" for a bid that was stored as refused',
+    /stored once/,
+    bySql(
+      "UPDATE bids SET accepted = false, refusal = 'bid_expired' WHERE item_id = $1 AND NOT automatic",
+    ),
   ],
   [
     'a maximum that never bid',

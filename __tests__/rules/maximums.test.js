@@ -6,6 +6,7 @@ import {
   changeMaximum,
   playBid,
   settleMaximums,
+  standBehind,
 } from '@dallal/rules/maximums';
 import fc from 'fast-check';
 import {lotWith} from '../support/lots.js';
@@ -48,6 +49,18 @@ test('a maximum goes no further than what is left of the budget', () => {
   assert.equal(ceilingOf({amount: 200, budget: null, spent: null}), 200);
   assert.equal(ceilingOf({amount: 200, budget: 900, spent: 100}), 200);
   assert.equal(ceilingOf({amount: 200, budget: 250, spent: 100}), 150);
+});
+
+test('a bid taken back by a void is made afresh, no higher than it was, and a larger maximum keeps its place', () => {
+  const unwound = [
+    {bidder: {id: 'B'}, amount: 120},
+    {bidder: {id: 'A'}, amount: 130},
+    {bidder: {id: 'A'}, amount: 155},
+  ];
+  assert.deepEqual(
+    standBehind(lotWith({maximums: [maximum('B', 140)]}), unwound).maximums,
+    [maximum('A', 155), maximum('B', 140)],
+  );
 });
 
 test('an automatic bid triggers anti-snipe', () => {

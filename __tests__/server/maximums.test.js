@@ -139,6 +139,38 @@ test("voiding stops a bidder's maximum and takes back the automatic bids that it
   await audit(server.db, {showId, clients: [amal]});
 });
 
+test('voiding a rival does not cost a buyer the lead, though they have withdrawn their maximum', async () => {
+  const {host, amal, badr, showId, itemId, assertLead} = await stageShow(
+    server,
+    {timerSec: null, items: [{reservePrice: 170}]},
+  );
+  await badr.bid(180);
+  await amal.setMaximum(200);
+  await amal.setMaximum(null);
+  await assertLead(amal, '185.000');
+  await host.does('bid:void', {itemId, userId: badr.id});
+  await assertLead(amal, '170.000');
+  await audit(server.db, {showId, clients: [amal]});
+});
+
+test('a maximum or a budget that is delivered late does not undo a newer one', async () => {
+  const {amal, badr, showId, assertLead} = await stageShow(server, {
+    timerSec: null,
+  });
+  const expiresAt = new Date(server.clock.now() - 1).toISOString();
+  await amal.setMaximum(200);
+  const answers = [
+    await amal.setMaximum(900, {expiresAt}),
+    await amal.ask('budget:set', {showId, amount: 120, expiresAt}),
+  ];
+  assert.deepEqual(
+    answers.map(({code}) => code),
+    ['bid_expired', 'bid_expired'],
+  );
+  await badr.setMaximum(300);
+  await assertLead(badr, '205.000');
+});
+
 const winFirstLotAt150 = async () => {
   const scene = await stageShow(server, {
     timerSec: null,

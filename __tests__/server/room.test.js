@@ -137,6 +137,17 @@ test("a burst of chat keeps each sender's order, and stops at the rate", async (
   assert.deepEqual(textsOf(host.chat()), posted);
 });
 
+test('a burst of chat too large for one packet reaches the room whole and in order', async () => {
+  const {amal, badr, showId} = await stageShow(server);
+  const texts = Array.from({length: 350}, (_, n) => `Message ${n}`);
+  await server.db.rows(
+    'INSERT INTO chat_messages (show_id, user_id, text) SELECT $1, $2, unnest($3::text[])',
+    [showId, amal.id, texts],
+  );
+  await hearText(badr, texts.at(-1));
+  assert.deepEqual(textsOf(badr.chat()), texts);
+});
+
 test('chat counts code points, takes nothing blank, and ends with the show', async () => {
   const {host, amal, showId} = await stageShow(server);
   const longest = `${'س'.repeat(299)}🔥`;

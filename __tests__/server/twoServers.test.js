@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
+import {LIMITS} from '@dallal/rules/limits';
 import {
   enter,
   OK,
@@ -118,6 +119,56 @@ for (const [closer, close] of Object.entries({
     assert.equal((await amal.hear('lot:result')).winnerId, badr.id);
   });
 }
+
+test('a close waits for a process that has fallen silent, until it has been so for 15 seconds', async () => {
+  const {host, itemId, stored} = await stageShow(server, {
+    peer,
+    timerSec: null,
+  });
+  const frozen = randomUUID();
+  const lastCalls = [];
+  peer.peers.on('auction:last-call', () => lastCalls.push(true));
+  await server.db.transaction(async tx => {
+    const {pid} = await tx.row('SELECT pg_backend_pid() AS pid');
+    await server.db.rows(
+      `INSERT INTO auctioneers (id, backend, seen_at, answered_until, waiting_since)
+       VALUES ($1, $2, now() - interval '4 seconds', 'epoch', '{}')`,
+      [frozen, pid],
+    );
+    const closing = host.does('lot:close', {itemId});
+    await until(() => lastCalls.length >= 5);
+    assert.equal((await stored()).status, 'open');
+    await server.db.rows(
+      "UPDATE auctioneers SET seen_at = now() - interval '16 seconds' WHERE id = $1",
+      [frozen],
+    );
+    await closing;
+  });
+});
+
+test('a burst spent on each of two servers counts twice against the user', async () => {
+  const {amal, show} = await stageShow(server, {peer});
+  const {burst, perSecond} = LIMITS.chatRate;
+  const phones = [amal, await enter(peer, amal, show)];
+  const refilledAt = server.clock.now() + (1000 * burst) / perSecond;
+  let told = 0;
+  peer.peers.on('rate:spent', ({event, spending}) => {
+    told += (event === 'chat:send' && new Map(spending).get(amal.id)) || 0;
+  });
+  const answers = await Promise.all(
+    phones.map(phone =>
+      Promise.all(Array.from({length: burst}, () => phone.say('Hello'))),
+    ),
+  );
+  await until(() => told === answers[0].filter(({ok}) => ok).length);
+  const allows = peer.sockets.rateOf('chat:send');
+  assert.ok(
+    Array.from({length: burst}, () => allows(amal.id, refilledAt)).filter(
+      Boolean,
+    ).length <=
+      2 * burst - answers.flat().filter(({ok}) => ok).length,
+  );
+});
 
 test('chat, its removal and blocks cross between servers', async () => {
   const {host, amal, badr} = await stageShow(server, {peer});

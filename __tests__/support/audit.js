@@ -63,7 +63,7 @@ const RULES = {
 };
 
 const IN_DOUBT = [undefined, 'bid_unconfirmed', 'timeout'];
-const NEVER_QUEUED = ['busy', 'rate_limited'];
+const NEVER_QUEUED = ['busy', 'rate_limited', 'offline'];
 
 const auditAnswers = async (db, bids) => {
   const rows = await db.rows(
@@ -86,6 +86,19 @@ const auditAnswers = async (db, bids) => {
     untrue,
     [],
     `every acknowledged bid is stored once: ${JSON.stringify(untrue.slice(0, 3))}`,
+  );
+};
+
+const auditMaximums = async (db, maximums) => {
+  const lost = await db.rows(
+    `SELECT * FROM json_to_recordset($1) told ("itemId" uuid, "userId" uuid, amount numeric)
+     WHERE NOT EXISTS (SELECT FROM maximums WHERE item_id = "itemId" AND user_id = "userId" AND amount >= told.amount)`,
+    [JSON.stringify(maximums)],
+  );
+  assert.deepEqual(
+    lost,
+    [],
+    `every acknowledged maximum is kept: ${JSON.stringify(lost.slice(0, 3))}`,
   );
 };
 
@@ -130,13 +143,22 @@ const endsOn = (client, lot) => {
  * Checks shows whose bidding has come to rest.
  * `bids` are `{bidId, amount, answer}`, with no answer where none came. `clients` are
  * sockets from socket.js that are in each of the shows; `wait` gives them time to catch up.
+ * `maximums` are `{itemId, userId, amount}` for those that were acknowledged and not stopped since.
  * Maximums and budgets are read as they stand, so none may have been lowered since it bid.
  */
 export const audit = async (
   db,
-  {showId, showIds = [showId], bids = [], clients = [], wait = until},
+  {
+    showId,
+    showIds = [showId],
+    bids = [],
+    maximums = [],
+    clients = [],
+    wait = until,
+  },
 ) => {
   await auditAnswers(db, bids);
+  await auditMaximums(db, maximums);
   for (const [rule, query] of Object.entries(RULES)) {
     const broken = await db.rows(`${LOTS} ${query} LIMIT 3`, [showIds]);
     assert.deepEqual(broken, [], `${rule}: ${JSON.stringify(broken)}`);

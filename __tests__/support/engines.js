@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {administer, createThrowawayDatabase} from '../../dev/database.js';
 import {openAuctionDatabase} from '../../server/auction/auction.js';
 import {createEngine} from '../../server/auction/engine.js';
@@ -54,6 +55,39 @@ export const losingReplies = (db, loses) => {
       return reply;
     };
   return {row: lossy(db.row), transaction: lossy(db.transaction)};
+};
+
+/**
+ * The same database, except that calls reach it, and replies come back, one at a time.
+ * Of those that are waiting, the numbers in `picks` choose which goes next.
+ */
+export const inChosenOrder = (db, picks) => {
+  const waiting = [];
+  let line = Promise.resolve();
+  let turns = 0;
+
+  const takeTurn = async () => {
+    // All that can happen without the database happens first.
+    await nextTurn();
+    const pick = picks[turns++ % picks.length] % waiting.length;
+    const [{work, resolve, reject}] = waiting.splice(pick, 1);
+    await work().then(resolve, reject);
+  };
+  const inTurn = work =>
+    new Promise((resolve, reject) => {
+      waiting.push({work, resolve, reject});
+      line = line.then(takeTurn);
+    });
+  const ordered =
+    call =>
+    (...args) =>
+      inTurn(() => call(...args)).finally(() => inTurn(async () => {}));
+
+  return {
+    row: ordered(db.row),
+    rows: ordered(db.rows),
+    transaction: ordered(db.transaction),
+  };
 };
 
 /** Two engines on one database, as two processes would have, and a clock that moves only by hand. */

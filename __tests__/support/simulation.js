@@ -5,6 +5,7 @@ import {createStanding} from '../../server/auction/standing.js';
 import {Refusal} from '../../server/core/refusal.js';
 import {
   createEngines,
+  inChosenOrder,
   insertShow,
   losingReplies,
   LOST_REPLY,
@@ -47,6 +48,7 @@ const script = fc.noBias(
     ),
     budget: fc.option(fc.integer({min: 90, max: 280}), {freq: 2}),
     lostReplies: fc.array(fc.nat(30), {maxLength: 3}),
+    picks: fc.array(fc.nat(59), {minLength: 61, maxLength: 61}),
     /** The moves of a round race each other. */
     rounds: fc.array(fc.array(move, {minLength: 1, maxLength: 6}), {
       minLength: 1,
@@ -85,12 +87,16 @@ const assertAnswersHold = bids => {
   }
 };
 
-/** Plays the show that `seed` stands for on two engines. Gives its id and its bids, for the audit. */
-export const playShow = async (db, seed) => {
-  const [{lots, budget, lostReplies, rounds}] = fc.sample(script, {
+/**
+ * Plays the show that `seed` stands for on two engines. Gives its id and its bids, for the audit.
+ * The seed also settles every race, unless they are `racing`: left to PostgreSQL's locks.
+ */
+export const playShow = async (database, seed, {racing} = {}) => {
+  const [{lots, budget, lostReplies, picks, rounds}] = fc.sample(script, {
     seed,
     numRuns: 1,
   });
+  const db = racing ? database : inChosenOrder(database, picks);
   const {showId, seller, buyers, itemIds} = await insertShow(db, {
     buyers: BUYERS,
     reserves: lots.map(lot => lot.reserve),
@@ -183,8 +189,9 @@ export const playShow = async (db, seed) => {
       await createStanding(db, engine).blockChanged(seller.id, buyer.id);
     }),
     leave: barring(async ({engine, buyer}) => {
-      await db.rows('UPDATE users SET deleted_at = now() WHERE id = $1', [
+      await db.rows('UPDATE users SET deleted_at = $2 WHERE id = $1', [
         buyer.id,
+        new Date(time.now),
       ]);
       await createStanding(db, engine).withdrawBidder(buyer.id);
     }),

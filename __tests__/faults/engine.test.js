@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {
   createEngines,
   insertShow,
@@ -11,18 +12,19 @@ import {
 const db = await openBareDatabase();
 after(db.close);
 
-const openLot = async () => {
+const openLot = async timerSec => {
   const fault = {replies: 0};
   const {
     engines: [engine],
     from,
+    time,
   } = createEngines(losingReplies(db, () => fault.replies-- > 0));
   const {
     seller,
     buyers,
     itemIds: [itemId],
   } = await insertShow(db);
-  await engine.openLot({itemId}, from(seller));
+  await engine.openLot({itemId, timerSec}, from(seller));
   const accepted = async () =>
     (
       await db.rows(
@@ -34,6 +36,7 @@ const openLot = async () => {
     engine,
     itemId,
     fault,
+    time,
     accepted,
     host: from(seller),
     amal: from(buyers[0]),
@@ -91,4 +94,46 @@ test('a full queue refuses new bids, leaves a check in doubt, and still lets the
     ['below_minimum', 'busy', 'bid_unconfirmed'],
   );
   assert.deepEqual(await accepted(), [100]);
+});
+
+test('while a close is held up, the host cannot void the bid that had won by the deadline', async () => {
+  const {engine, itemId, time, host, amal} = await openLot(15);
+  await engine.placeBid({itemId, amount: 100}, amal);
+  time.now += 15_000;
+  await assert.rejects(
+    engine.voidBids(
+      {itemId, userId: amal.user.id},
+      {...host, arrivedAt: time.now},
+    ),
+    ({body}) => body.code === 'lot_not_open',
+  );
+});
+
+test("a bid held up behind another show's slow lookup is not overtaken by a later one", async () => {
+  const {itemId, amal, badr} = await openLot();
+  const slowId = randomUUID();
+  const lookups = [];
+  let endStall;
+  const stall = new Promise(resolve => {
+    endStall = resolve;
+  });
+  const {
+    engines: [engine],
+  } = createEngines({
+    ...db,
+    row(statement, values) {
+      lookups.push(values[0] === slowId ? stall : db.row(statement, values));
+      return lookups.at(-1);
+    },
+  });
+  engine.placeBid({itemId: slowId, amount: 100}, amal);
+  const first = engine.placeBid({itemId, amount: 100}, amal);
+  await lookups[1];
+  await nextTurn();
+  const second = engine.placeBid({itemId, amount: 100}, badr);
+  endStall();
+  assert.deepEqual(
+    [await first, (await second).code],
+    [{ok: true}, 'below_minimum'],
+  );
 });
