@@ -146,27 +146,22 @@ test('a close waits for a process that has fallen silent, until it has been so f
   });
 });
 
-test('a burst spent on each of two servers counts twice against the user', async () => {
-  const {amal, show} = await stageShow(server, {peer});
-  const {burst, perSecond} = LIMITS.chatRate;
-  const phones = [amal, await enter(peer, amal, show)];
-  const refilledAt = server.clock.now() + (1000 * burst) / perSecond;
-  let told = 0;
-  peer.peers.on('rate:spent', ({event, spending}) => {
-    told += (event === 'chat:send' && new Map(spending).get(amal.id)) || 0;
-  });
-  const answers = await Promise.all(
-    phones.map(phone =>
-      Promise.all(Array.from({length: burst}, () => phone.say('Hello'))),
+test('what a user spends of a rate on one server is gone on the other too', async () => {
+  const {amal} = await stageShow(server, {peer});
+  const {burst} = LIMITS.chatRate;
+  const rounds = [];
+  peer.peers.on('rate:spent', news => rounds.push(news));
+  await amal.say('Hello');
+  const {since} = await until(() =>
+    rounds.find(
+      ({event, spending}) =>
+        event === 'chat:send' && new Map(spending).has(amal.id),
     ),
   );
-  await until(() => told === answers[0].filter(({ok}) => ok).length);
   const allows = peer.sockets.rateOf('chat:send');
-  assert.ok(
-    Array.from({length: burst}, () => allows(amal.id, refilledAt)).filter(
-      Boolean,
-    ).length <=
-      2 * burst - answers.flat().filter(({ok}) => ok).length,
+  assert.deepEqual(
+    Array.from({length: burst}, () => allows(amal.id, since)),
+    [...Array(burst - 1).fill(true), false],
   );
 });
 

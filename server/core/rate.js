@@ -14,19 +14,20 @@ export const createRateLimit = ({perSecond, burst}) => {
   const bucketOf = (userId, now) => {
     let bucket = buckets.get(userId);
     if (!bucket) {
-      bucket = {fullAt: now, untold: 0};
+      bucket = {fullAt: 0, usedAt: 0, untold: 0};
       buckets.set(userId, bucket);
     }
-    bucket.fullAt = Math.max(bucket.fullAt, now);
+    bucket.usedAt = now;
     return bucket;
   };
 
   const allows = (userId, now) => {
     const bucket = bucketOf(userId, now);
-    if (bucket.fullAt + costMs - now > burst * costMs) {
+    const fullAt = Math.max(bucket.fullAt, now) + costMs;
+    if (fullAt - now > burst * costMs) {
       return false;
     }
-    bucket.fullAt += costMs;
+    bucket.fullAt = fullAt;
     bucket.untold += 1;
     return true;
   };
@@ -37,7 +38,7 @@ export const createRateLimit = ({perSecond, burst}) => {
       const spending = [];
       // The most recently used come first, so the idle are never walked.
       for (const [userId, bucket] of buckets.entries()) {
-        if (bucket.fullAt < since) {
+        if (bucket.usedAt < since) {
           break;
         }
         if (bucket.untold > 0) {
@@ -49,9 +50,10 @@ export const createRateLimit = ({perSecond, burst}) => {
     },
 
     /** What was spent elsewhere can overdraw a bucket, which then takes that much longer to fill. */
-    charge(spending, now) {
+    charge({spending, since}, now) {
       for (const [userId, count] of spending) {
-        bucketOf(userId, now).fullAt += count * costMs;
+        const bucket = bucketOf(userId, now);
+        bucket.fullAt = Math.max(bucket.fullAt, since) + count * costMs;
       }
     },
   });
@@ -71,14 +73,14 @@ export const shareRates = ({sockets, peers, clock, onStart, onStop}) => {
       for (const [limit, event] of limits) {
         const spending = limit.takeSpending(since);
         if (spending.length > 0) {
-          peers.tellIfAny('rate:spent', {event, spending});
+          peers.tellIfAny('rate:spent', {event, spending, since});
         }
       }
     });
   };
 
-  peers.on('rate:spent', ({event, spending}) =>
-    sockets.rateOf(event).charge(spending, clock.now()),
+  peers.on('rate:spent', news =>
+    sockets.rateOf(news.event).charge(news, clock.now()),
   );
   onStart(() => scheduleRound(clock.now()));
   onStop(() => cancelRound?.());
