@@ -137,3 +137,28 @@ test("a bid held up behind another show's slow lookup is not overtaken by a late
     [{ok: true}, 'below_minimum'],
   );
 });
+
+test('a write that stalls does not use up the ten seconds that others have to answer its bid', async () => {
+  const {itemId, amal} = await openLot(15);
+  let stallMs = 0;
+  const {
+    engines: [engine],
+    time,
+    from,
+  } = createEngines({
+    ...db,
+    row(statement, values) {
+      time.now += stallMs;
+      return db.row(statement, values);
+    },
+  });
+  const leftAfterBid = async amount => {
+    await engine.placeBid({itemId, amount}, from(amal.user));
+    const lot = await db.row('SELECT * FROM items WHERE id = $1', [itemId]);
+    return Date.parse(lot.closesAt) - time.now;
+  };
+  assert.equal(await leftAfterBid(100), 15_000);
+  stallMs = 9000;
+  assert.equal(await leftAfterBid(105), 10_000);
+  assert.equal(await leftAfterBid(1), 1000);
+});

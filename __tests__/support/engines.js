@@ -95,7 +95,14 @@ export const createEngines = db => {
   const time = {now: Date.UTC(2027, 2, 1)};
   const soldItemIds = [];
   const failures = [];
-  const engines = [0, 1].map(own =>
+  const unanswered = [new Set(), new Set()];
+
+  const lastCallOf = other => async (showId, before) => {
+    while ((await bare[other].waitingSince())[showId] < before) {
+      await Promise.race(unanswered[other].size > 0 ? unanswered[other] : [0]);
+    }
+  };
+  const bare = [0, 1].map(own =>
     createEngine({
       db,
       clock: {now: () => time.now},
@@ -105,10 +112,28 @@ export const createEngines = db => {
         lotSold: (tx, itemId) => tx.afterCommit(() => soldItemIds.push(itemId)),
       },
       refresh: {users: nothing, lobby: nothing},
-      lastCall: (showId, before) =>
-        engines[1 - own].answeredBefore(showId, before),
+      lastCall: lastCallOf(1 - own),
       onCommit: nothing,
     }),
+  );
+
+  const watched =
+    (call, calls) =>
+    (...args) => {
+      const answer = call(...args);
+      const settled = Promise.allSettled([answer]).then(() =>
+        calls.delete(settled),
+      );
+      calls.add(settled);
+      return answer;
+    };
+  const engines = bare.map((engine, own) =>
+    Object.fromEntries(
+      Object.entries(engine).map(([name, call]) => [
+        name,
+        watched(call, unanswered[own]),
+      ]),
+    ),
   );
   return {
     engines,

@@ -39,7 +39,8 @@ export const createEngine = ({
     }
   };
 
-  const submit = async (
+  /** Gives the answer, and never throws: what cannot be decided is left in doubt, not refused. */
+  const queueBid = async (
     kind,
     {itemId, amount, bidId},
     expiresAt,
@@ -60,17 +61,16 @@ export const createEngine = ({
       const {showId} = directory.known(itemId) ?? (await directory.find(entry));
       return await queues.add(showId, entry);
     } catch (error) {
-      if (!(error instanceof Refusal)) {
-        log.warn({err: error}, 'a bid did not reach its queue');
-      } else if (kind !== 'check' || error.body.code !== 'busy') {
+      if (error instanceof Refusal) {
         return error.body;
       }
+      log.warn({err: error}, 'a bid did not reach its queue');
       return refuse('bid_unconfirmed').body;
     }
   };
 
   /** An act that `closes` bidding first lets every process decide the bids that reached it earlier. */
-  const queued =
+  const queuedAct =
     (act, {byAnyone = false, closes = false} = {}) =>
     async (payload, {user, arrivedAt = clock.now()} = {}) => {
       requireRunning();
@@ -86,35 +86,35 @@ export const createEngine = ({
       });
     };
 
-  const answeredBefore = async (showId, time) => {
-    await directory.caughtUp();
-    await queues.answeredBefore(showId, time);
+  /** The same bid, already expired: it finds the first answer, or makes sure that there is no other. */
+  const checkBid = async (bid, from) => {
+    const answer = await queueBid('check', bid, -Infinity, from);
+    // "Busy" would read as the bid's own answer.
+    return answer.code === 'busy' ? refuse('bid_unconfirmed').body : answer;
   };
 
   return {
-    placeBid: (bid, from) => submit('bid', bid, expiryOf(bid), from),
-    /** The same bid, already expired: it finds the first answer, or makes sure that there is no other. */
-    checkBid: (bid, from) => submit('check', bid, -Infinity, from),
+    placeBid: (bid, from) => queueBid('bid', bid, expiryOf(bid), from),
+    checkBid,
     setMaximum: unlessExpired((maximum, from) =>
-      submit('maximum', maximum, Infinity, from),
+      queueBid('maximum', maximum, Infinity, from),
     ),
-    setBudget: unlessExpired(queued(bidders.setBudget, {byAnyone: true})),
+    setBudget: unlessExpired(queuedAct(bidders.setBudget, {byAnyone: true})),
 
-    openLot: queued(lots.open),
-    closeLot: queued(lots.close, {closes: true}),
-    skipLot: queued(lots.skip, {closes: true}),
-    endShow: queued(lots.endShow, {closes: true}),
-    voidBids: queued(bidders.voidBids),
-    mute: queued(bidders.mute),
-    unmute: queued(bidders.unmute),
+    openLot: queuedAct(lots.open),
+    closeLot: queuedAct(lots.close, {closes: true}),
+    skipLot: queuedAct(lots.skip, {closes: true}),
+    endShow: queuedAct(lots.endShow, {closes: true}),
+    voidBids: queuedAct(bidders.voidBids),
+    mute: queuedAct(bidders.mute),
+    unmute: queuedAct(bidders.unmute),
 
-    closeIfOverdue: queued(lots.closeIfOverdue, {closes: true}),
-    endIfAbandoned: queued(lots.endIfAbandoned, {closes: true}),
-    voidWithdrawn: queued(bidders.voidWithdrawn),
-    applyBlock: queued(bidders.applyBlock),
-    rebid: queued(bidders.rebid),
+    closeIfOverdue: queuedAct(lots.closeIfOverdue, {closes: true}),
+    endIfAbandoned: queuedAct(lots.endIfAbandoned, {closes: true}),
+    voidWithdrawn: queuedAct(bidders.voidWithdrawn),
+    applyBlock: queuedAct(bidders.applyBlock),
+    rebid: queuedAct(bidders.rebid),
 
-    answeredBefore,
     /** When the oldest unanswered entry of each show arrived. */
     waitingSince: () => directory.caughtUp().then(queues.waitingSince),
     depth: queues.depth,
@@ -126,7 +126,7 @@ export const createEngine = ({
       stopping = true;
       await directory.caughtUp();
       await Promise.all(
-        queues.showIds().map(showId => answeredBefore(showId, Infinity)),
+        queues.showIds().map(showId => queues.answeredBefore(showId, Infinity)),
       );
     },
   };
