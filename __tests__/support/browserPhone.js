@@ -1,13 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {openLine} from './browserLine.js';
+import {SIZES} from '../../dev/preview/sizes.js';
+import {openRelay} from './relay.js';
 import {plainPicture} from './shows.js';
 import {until} from './waiting.js';
-
-export const SIZES = {
-  small: {width: 320, height: 568},
-  regular: {width: 390, height: 844},
-  tablet: {width: 820, height: 1180},
-};
 
 /** The storage of a phone on which `user` has already signed in. */
 const storedSession = async (name, user) => ({
@@ -66,7 +61,8 @@ export const openPhone = async (
   } = {},
 ) => {
   const name = randomUUID();
-  const line = await openLine(serverUrl);
+  const line = await openRelay(serverUrl);
+  const {origin} = new URL(line.url);
   const context = await browser.newContext({
     viewport: SIZES[size],
     deviceScaleFactor: pixelRatio,
@@ -74,7 +70,7 @@ export const openPhone = async (
     timezoneId: timeZone,
     storageState: {
       origins: user
-        ? [{origin: line.url, localStorage: [await storedSession(name, user)]}]
+        ? [{origin, localStorage: [await storedSession(name, user)]}]
         : [],
     },
   });
@@ -158,7 +154,7 @@ export const openPhone = async (
   const query = new URLSearchParams({
     device: JSON.stringify({name, language, ...device}),
   });
-  await page.goto(`${line.url}/preview/phone.html?${query}`);
+  await page.goto(`${origin}/preview/phone.html?${query}`);
   // A passing banner must not take a tap that was meant for the top bar.
   await page.addStyleTag({content: '#alerts {pointer-events: none}'});
   return phone;

@@ -5,7 +5,12 @@ const OUT = path.join(import.meta.dirname, 'out');
 
 const OPTIONS = {
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['phone/phone.html', 'phone/phone.js'],
+  entryPoints: [
+    'phone/phone.html',
+    'phone/phone.js',
+    'page/page.html',
+    'page/page.js',
+  ],
   entryNames: '[name]',
   outdir: OUT,
   publicPath: '/preview',
@@ -31,3 +36,23 @@ const byName = ({outputFiles}) =>
 
 /** Builds the preview in memory, and gives its files by name. */
 export const bundlePreview = async () => byName(await esbuild.build(OPTIONS));
+
+/** Builds again on each change. `onBuild` gets the `files`, or the `problems` that stopped it. */
+export const watchPreview = async onBuild => {
+  const report = async result =>
+    onBuild(
+      result.errors.length > 0
+        ? {
+            problems: await esbuild.formatMessages(result.errors, {
+              kind: 'error',
+            }),
+          }
+        : {files: byName(result)},
+    );
+  const context = await esbuild.context({
+    ...OPTIONS,
+    plugins: [{name: 'report', setup: build => build.onEnd(report)}],
+  });
+  await context.rebuild();
+  await context.watch();
+};

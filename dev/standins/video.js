@@ -12,10 +12,10 @@ export const createFakeVideo = () => {
     }
   };
 
-  const open = () => {
+  const open = show => {
     const own = new Set();
     return {
-      View: FakeCamera,
+      View: () => <FakeCamera show={show} />,
       onState(listener) {
         own.add(listener);
         listeners.add(listener);

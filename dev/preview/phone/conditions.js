@@ -4,6 +4,7 @@ export const PERMISSIONS = ['camera', 'microphone', 'gallery', 'notifications'];
 export const USUAL_CONDITIONS = {
   online: true,
   textScale: 1,
+  hasVideo: true,
   videoWorks: true,
   pushWorks: true,
   linksOpen: true,

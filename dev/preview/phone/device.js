@@ -1,4 +1,5 @@
 import {useSyncExternalStore} from 'react';
+import {video as releaseVideo} from '../../../service/native/video';
 import {createFakeVideo} from '../../standins/video';
 import {createConditions} from './conditions';
 import {createNotifications} from './notifications';
@@ -9,6 +10,24 @@ const storageUnder = prefix => ({
   setItem: async (key, value) => localStorage.setItem(prefix + key, value),
   removeItem: async key => localStorage.removeItem(prefix + key),
 });
+
+// What a phone passes to another app, the preview page offers as a link.
+const handOver = url =>
+  window.frameElement?.dispatchEvent(
+    new CustomEvent('handover', {detail: url, bubbles: true}),
+  );
+
+const failRequestsWhileOffline = conditions => {
+  window.XMLHttpRequest = class extends XMLHttpRequest {
+    send(body) {
+      if (conditions.get('online')) {
+        super.send(body);
+      } else {
+        this.dispatchEvent(new ProgressEvent('error'));
+      }
+    }
+  };
+};
 
 /**
  * A phone made of a browser page: the `services` that the app is handed, and the `controls`
@@ -27,6 +46,7 @@ export const createDevice = ({name, language, link = null, ...initial}) => {
     awake: 0,
   };
 
+  failRequestsWhileOffline(conditions);
   conditions.watch(({videoWorks}) =>
     videoWorks ? video.mend() : video.interrupt(),
   );
@@ -36,7 +56,7 @@ export const createDevice = ({name, language, link = null, ...initial}) => {
     storage: storageUnder(`${name}/`),
     secureStorage: storageUnder(`${name}/secure/`),
     picker,
-    video,
+    video: conditions.get('hasVideo') ? video : releaseVideo,
     notifications: notifications.service,
     network: {
       subscribe: listener => conditions.watch(({online}) => listener(online)),
@@ -72,10 +92,12 @@ export const createDevice = ({name, language, link = null, ...initial}) => {
     links: {
       open: async url => {
         record.opened.push(url);
+        handOver(url);
         return conditions.get('linksOpen');
       },
       share: async content => {
         record.shared.push(content);
+        handOver(content.url);
       },
       initial: async () => link,
       subscribe: listener => {

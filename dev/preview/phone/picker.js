@@ -15,4 +15,11 @@ const fromGallery = limit =>
     input.click();
   });
 
-export const picker = {fromGallery, fromCamera: () => fromGallery(1)};
+const fromCamera = () =>
+  fetch('/preview/camera.jpg').then(
+    async response => picked([await response.blob()]),
+    () => ({status: 'failed'}),
+  );
+
+/** The gallery is the computer's files, and the camera takes the next of the drawn pictures. */
+export const picker = {fromGallery, fromCamera};

@@ -1,0 +1,4 @@
+@import '../fonts.css';
+@import 'panel.css';
+@import 'handset.css';
+@import 'narrow.css';

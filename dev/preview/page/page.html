@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Dallal preview</title>
+    <link rel="stylesheet" href="page.css" />
+    <script defer src="page.js"></script>
+  </head>
+  <body>
+    <div id="page"></div>
+  </body>
+</html>
