@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
 import {after, test} from 'node:test';
 import {createOutbox} from '../../server/room/outbox.js';
 import {startServer} from '../support/server.js';
@@ -12,8 +13,13 @@ const outboxFor = async (context, count) => {
   const users = await Promise.all(
     Array.from({length: Math.ceil(count / 20)}, () => server.person('Viewer')),
   );
+  const connect = n => users[n % users.length].connect();
+  const [first, [, link]] = await Promise.all([
+    connect(0),
+    once(server.http.server, 'upgrade'),
+  ]);
   const clients = await Promise.all(
-    Array.from({length: count}, (_, n) => users[n % users.length].connect()),
+    Array.from({length: count}, (_, n) => (n === 0 ? first : connect(n))),
   );
   const sockets = clients.map(client =>
     server.sockets.io.sockets.sockets.get(client.socket.id),
@@ -28,14 +34,14 @@ const outboxFor = async (context, count) => {
     clients,
     sockets,
     members: [...members.values()],
-    link: sockets[0].request.socket,
+    link,
   };
 };
 
 const payloadsOf = client => client.heard.map(event => event.payload);
 
 test('a large room is sent to in slices, and each phone still hears events in order', async context => {
-  const {outbox, clients, sockets} = await outboxFor(context, 120);
+  const {outbox, clients, sockets} = await outboxFor(context, 40);
   // With no time passing between turns, a turn has room for one slice.
   context.mock.method(performance, 'now', () => 0);
   let sent = 0;
@@ -45,7 +51,7 @@ test('a large room is sent to in slices, and each phone still hears events in or
   );
 
   [1, 2, 3].forEach(n => outbox.send('lot:result', () => n));
-  assert.equal(await sentInFirstTurn, 100);
+  assert.equal(await sentInFirstTurn, 25);
   await until(() => clients.every(client => client.heard.length === 3));
   clients.forEach(client => assert.deepEqual(payloadsOf(client), [1, 2, 3]));
 });

@@ -1,3 +1,4 @@
+import {setTimeout as pause} from 'node:timers/promises';
 import pLimit from 'p-limit';
 import {createBatchQueue} from '../core/batches.js';
 import {createPacer} from '../core/pacer.js';
@@ -8,6 +9,7 @@ import {readHiddenIds, sendSnapshots} from './snapshots.js';
 import {createStage} from './stage.js';
 
 const JOINS_IN_A_BATCH = 100;
+const JOINS_EVERY_MS = 20;
 const STAGE_EVERY_MS = 10;
 const FEED_EVERY_MS = 100;
 const CHAT_EVERY_MS = 200;
@@ -76,9 +78,15 @@ export const openLocalRoom = (core, showId) => {
     );
     return newcomers.map(maySee);
   };
+  // Node accepts one connection a turn, so in a rush each join would have its own queries.
+  let rested;
   const joins = createBatchQueue({
     most: JOINS_IN_A_BATCH,
-    work: newcomers => inTurn(seat, newcomers),
+    async work(newcomers) {
+      await rested;
+      rested = pause(JOINS_EVERY_MS);
+      return inTurn(seat, newcomers);
+    },
   });
 
   return {

@@ -2,7 +2,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import pLimit from 'p-limit';
 import {createPacer} from '../core/pacer.js';
 
-const SLICE_SOCKETS = 100;
+const SLICE_SOCKETS = 25;
 const SLICE_CHARACTERS = 400_000;
 const MOST_UNREAD_CHARACTERS = 256 * 1024;
 const CATCH_UP_EVERY_MS = 100;
