@@ -35,9 +35,7 @@ const CaseActions = ({target}) => {
   });
   const choices = [
     takeDown && choice(takeDown, () => askThenAct(takeDown)),
-    !subject.suspended &&
-      !subject.deleted &&
-      choice('suspend', () => setSuspending(true)),
+    !subject.suspended && choice('suspend', () => setSuspending(true)),
   ].filter(Boolean);
 
   return (
