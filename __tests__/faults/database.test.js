@@ -69,3 +69,7 @@ test('the database goes away as a job ends: the server lives, and still tells a 
   await lot.audit();
   await until(() => buyer.all('alert').some(({kind}) => kind === 'won'));
 });
+
+test('after all that, the same process stops cleanly', async () => {
+  assert.equal(await server.stop(), 0);
+});

@@ -69,7 +69,7 @@ test('the wait between sign-in codes and the tries at one are counted over both 
   assert.ok(status >= 400 && status < 500 && !body.token);
 });
 
-test('a winner is told once on each phone, whichever process it is on', async t => {
+test('one "You won" reaches each of the winner\'s phones, whichever process it is on', async t => {
   const lot = await stageLot(t, cluster, first);
   const amal = await lot.enter(first);
   const phones = [amal, await lot.enter(second, {user: amal})];

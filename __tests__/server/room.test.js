@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {LIMITS} from '@dallal/rules/limits';
+import {hashToken} from '../../server/accounts/sessions.js';
 import {enter, OK, stageShow} from '../support/auction.js';
 import {startServer} from '../support/server.js';
 import {draftShow} from '../support/shows.js';
@@ -146,6 +147,38 @@ test('a burst of chat too large for one packet reaches the room whole and in ord
   );
   await hearText(badr, texts.at(-1));
   assert.deepEqual(textsOf(badr.chat()), texts);
+});
+
+test('a room refuses the chat that it could not deliver, and delivers all that it takes', async context => {
+  const {amal, showId} = await stageShow(server);
+  const {chatRate, roomChatRate} = LIMITS;
+  const crowd = await server.db.rows(
+    "INSERT INTO users (display_name, phone) SELECT 'Guest', '+96550000000' FROM generate_series(0, $1) RETURNING id",
+    [roomChatRate.burst / chatRate.burst],
+  );
+  const guests = await Promise.all(
+    crowd.map(async ({id}) => {
+      await server.db.rows(
+        'INSERT INTO sessions (user_id, token_hash) VALUES ($1, $2)',
+        [id, hashToken(id)],
+      );
+      return server.connect({token: id});
+    }),
+  );
+  const instant = server.clock.now();
+  context.mock.method(server.clock, 'now', () => instant);
+  const answers = await Promise.all(
+    guests.flatMap(guest =>
+      Array.from({length: chatRate.burst}, () =>
+        guest.ask('chat:send', {showId, text: 'Mabrook'}),
+      ),
+    ),
+  );
+  assert.deepEqual(
+    answers.filter(({ok}) => !ok).map(({code}) => code),
+    Array(chatRate.burst).fill('rate_limited'),
+  );
+  await until(() => amal.chat().length === roomChatRate.burst);
 });
 
 test('chat counts code points, takes nothing blank, and ends with the show', async () => {
