@@ -21,7 +21,7 @@ const FakeCamera = ({show}) => {
 
 const styles = StyleSheet.create({
   room: {opacity: 0.5},
-  lot: {top: '10%', width: '100%', height: '58%'},
+  lot: {top: '12%', width: '100%', height: '58%'},
 });
 
 export default FakeCamera;

@@ -105,6 +105,7 @@ const Desk = () => {
             key={name}
             name={name}
             hidden={!shown.includes(name)}
+            dark={view.dark}
             textScale={view.largeText ? 2 : 1}
             hasVideo={!view.noVideo}
           />

@@ -2,12 +2,12 @@ import {useEffect, useRef, useState} from 'react';
 import {PERMISSIONS, USUAL_CONDITIONS} from '../phone/conditions';
 import Toggle from './Toggle';
 
-const Handset = ({name, hidden, textScale, hasVideo}) => {
+const Handset = ({name, hidden, dark, textScale, hasVideo}) => {
   const frame = useRef();
   const [own, setOwn] = useState(USUAL_CONDITIONS);
   const change = changes => setOwn({...own, ...changes});
   const apply = () =>
-    frame.current.contentWindow.device?.set({...own, textScale});
+    frame.current.contentWindow.device?.set({...own, dark, textScale});
   useEffect(apply);
 
   const query = new URLSearchParams({device: JSON.stringify({name, hasVideo})});

@@ -1,4 +1,5 @@
 // The browser's entry: the real app, handed a device that `?device=` describes in JSON.
+import './darkMode';
 import {AppRegistry} from 'react-native';
 import App from '../../../App';
 import {createDevice} from './device';
