@@ -44,6 +44,7 @@ const readText =
   };
 
 const text = rule => z.string().transform(through(readText(rule)));
+const line = (max, problem) => text({clean: cleanLine, max, problem});
 
 export const displayName = text({
   clean: cleanLine,
@@ -51,30 +52,14 @@ export const displayName = text({
   max: LIMITS.name,
   problem: 'name_length',
 });
-export const title = text({
-  clean: cleanLine,
-  max: LIMITS.title,
-  problem: 'title_too_long',
-});
-export const chatText = text({
-  clean: cleanLine,
-  max: LIMITS.chat,
-  problem: 'chat_too_long',
-});
+export const title = line(LIMITS.title, 'title_too_long');
+export const chatText = line(LIMITS.chat, 'chat_too_long');
+export const searchText = line(LIMITS.search, 'search_too_long');
+export const mutedWord = line(LIMITS.mutedWord, 'word_too_long');
 export const reason = text({
   clean: cleanText,
   max: LIMITS.reason,
   problem: 'reason_too_long',
-});
-export const searchText = text({
-  clean: cleanLine,
-  max: LIMITS.search,
-  problem: 'search_too_long',
-});
-export const mutedWord = text({
-  clean: cleanLine,
-  max: LIMITS.mutedWord,
-  problem: 'word_too_long',
 });
 export const description = z
   .string()
@@ -152,7 +137,10 @@ export const timerSec = figure
 
 /** In lower case, as PostgreSQL gives ids back, so that two ids compare as strings. */
 export const id = z.guid().toLowerCase();
-export const time = z.iso.datetime({offset: true});
+export const time = z.union([
+  z.iso.datetime({offset: true}),
+  z.iso.datetime({offset: true, precision: z.TimePrecision.Minute}),
+]);
 export const locale = z.enum(LOCALES);
 export const currency = z.enum(Object.keys(CURRENCIES));
 export const category = z.enum(CATEGORIES);

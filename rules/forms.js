@@ -17,7 +17,7 @@ export const showForm = currency =>
     title: field.title,
     categories: field.categories,
     currency: field.currency,
-    quickBids: field.quickBids(currency).optional(),
+    quickBids: field.quickBids(currency).nullish(),
     coverUrl: field.photoUrl.nullish(),
   });
 

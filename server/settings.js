@@ -15,22 +15,26 @@ const list = entry =>
     .default([]);
 const port = z.coerce.number().int().min(0).max(65535);
 
+const ESCAPING = 'with any / ? # in the password written as %2F %3F %23';
+
 /** Each setting's rule, and what to tell an operator who breaks it. */
 const SETTINGS = {
   DATABASE_URL: [
-    z.string().regex(/^postgres(ql)?:\/\//),
-    'an address such as postgres://user:password@host:5432/dallal',
+    z
+      .string()
+      .regex(/^postgres(ql)?:\/\/[^/?#]*(\/[^@?#]*(\?[^#]*)?|\?[^@#]*)?$/),
+    `an address such as postgres://user:password@host:5432/dallal, ${ESCAPING}`,
   ],
   SECRET: [
     z.string().min(32),
     '32 characters or more, such as the output of: openssl rand -hex 32',
   ],
   SMTP_URL: [
-    z.url({protocol: /^smtps?$/}),
-    'an address such as smtp://user:password@host:587',
+    z.url().regex(/^smtps?:\/\/[^/?#]+\/?(\?[^@#]*)?$/i),
+    `an address such as smtp://user:password@host:587, ${ESCAPING}`,
   ],
   MAIL_FROM: [
-    z.string().includes('@'),
+    z.string().regex(/\w@\w/),
     'a sender such as "Dallal <codes@example.com>"',
   ],
   MEDIA_DIR: [z.string().default('media'), 'a folder'],

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {LIMITS} from '@dallal/rules/limits';
 import {stageEvening} from '../support/evening.js';
+import {people} from '../support/sales.js';
 import {startServer} from '../support/server.js';
 
 const server = await startServer();
@@ -112,6 +113,46 @@ test('deleting the account and signing up again does not lift a suspension, and 
   assert.equal((await signInAgain(user)).reason, 'Fraud');
   await act('restore', 'user', user.id);
   assert.notEqual((await signInAgain(user)).user.id, user.id);
+});
+
+test('deleting the account before an operator acts does not escape a suspension, even with a new account made', async () => {
+  const user = await server.person('Evader');
+  await report(operator, 'user', user.id);
+  await user.delete('/me');
+  const afresh = await server.signIn(user.identifier);
+  await act('suspend', 'user', user.id, 'Fraud');
+  assert.equal((await afresh.request('GET', '/me')).body.reason, 'Fraud');
+  assert.equal((await signInAgain(user)).reason, 'Fraud');
+  await act('restore', 'user', afresh.id);
+  assert.equal((await afresh.request('GET', '/me')).status, 200);
+});
+
+test("a deleted account's identifier is forgotten once no report about it is open", async () => {
+  const [reported, blameless] = await people(server, 'Reported', 'Blameless');
+  const isRemembered = async ({id}) =>
+    Boolean(
+      (await server.db.row('SELECT * FROM users WHERE id = $1', [id]))
+        .identifierHash,
+    );
+  await report(operator, 'user', reported.id);
+  await Promise.all([reported.delete('/me'), blameless.delete('/me')]);
+  assert.deepEqual(await Promise.all([reported, blameless].map(isRemembered)), [
+    true,
+    false,
+  ]);
+  await act('dismiss', 'user', reported.id);
+  assert.equal(await isRemembered(reported), false);
+  await assert.rejects(
+    act('suspend', 'user', reported.id, 'Late'),
+    /account_deleted/,
+  );
+});
+
+test('a report that is sent twice is filed once', async () => {
+  const [reporter, subject] = await people(server, 'Reporter', 'Subject');
+  await report(reporter, 'user', subject.id);
+  await report(reporter, 'user', subject.id);
+  assert.equal((await openCases(subject.id))[0].count, 1);
 });
 
 test('a user has a daily limit of reports', async () => {

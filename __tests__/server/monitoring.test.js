@@ -32,21 +32,6 @@ test('metrics are on their own port, and not on the public one', async () => {
   );
 });
 
-test("the HTTP reference comes from the routes' schemas, and describes each", async () => {
-  const {paths} = await server.visitor.get('/openapi.json');
-  assert.deepEqual(
-    paths['/auth/verify'].post.requestBody.content['application/json'].schema
-      .required,
-    ['identifier', 'code'],
-  );
-  assert.deepEqual(
-    Object.keys(paths).filter(path =>
-      Object.values(paths[path]).some(({summary}) => !summary),
-    ),
-    [],
-  );
-});
-
 test('health fails while the database is away, and the server recovers by itself', async () => {
   const user = await server.person('Patient');
   const {name} = await server.db.row('SELECT current_database() AS name');

@@ -152,15 +152,16 @@ test('with no SmsSender only e-mail is offered, and a failed send can be retried
 test('a network address gets 600 codes an hour, and a forwarded one is believed only from a named proxy', async t => {
   const proxied = await beside({environment: {TRUSTED_PROXIES: '127.0.0.1'}});
   t.after(proxied.stop);
-  const askForwarded = async (on, identifier) =>
+  const askForwarded = async (on, identifier, address = '127.0.0.9') =>
     (
       await on.http.inject({
         method: 'POST',
         url: '/auth/request',
-        headers: {'x-forwarded-for': '127.0.0.9'},
+        headers: {'x-forwarded-for': address},
         body: {identifier},
       })
     ).statusCode;
+  await askForwarded(proxied, 'six@example.com', '::1');
   await server.db.rows(
     "UPDATE quotas SET points = $1 WHERE key LIKE 'address:%'",
     [LIMITS.codesPerAddressPerHour - 1],
@@ -168,4 +169,12 @@ test('a network address gets 600 codes an hour, and a forwarded one is believed 
   assert.equal(await askForwarded(server, 'n600@example.com'), 200);
   assert.equal(await askForwarded(server, 'n601@example.com'), 429);
   assert.equal(await askForwarded(proxied, 'n602@example.com'), 200);
+  assert.deepEqual(
+    [
+      await askForwarded(proxied, 'six600@example.com', '::2'),
+      await askForwarded(proxied, 'six601@example.com', '::3'),
+    ],
+    [200, 429],
+    'an IPv6 /64 is one address',
+  );
 });

@@ -7,20 +7,10 @@ import {createWithdrawal} from './withdrawal.js';
 /** `erasers` are the other features' `(tx, userId)` steps of deleting an account, in order. */
 export const addAccounts = (
   core,
-  {
-    sessions,
-    gate,
-    mailSender,
-    smsSender,
-    auction,
-    photos,
-    room,
-    shows,
-    erasers,
-  },
+  {sessions, gate, mailSender, smsSender, erasers, ...features},
 ) => {
   const codes = createCodes(core, {mailSender, smsSender});
-  const withdraw = createWithdrawal(core, {gate, auction, photos, room, shows});
+  const withdraw = createWithdrawal(core, {gate, ...features});
   const deleteAccount = createDeletion(core, {withdraw, erasers});
   addSignIn(core, {codes, sessions, gate});
   addProfile(core, {gate, deleteAccount});

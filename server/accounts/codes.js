@@ -1,12 +1,22 @@
 import {randomInt, timingSafeEqual} from 'node:crypto';
 import {isEmail} from '@dallal/rules/contact';
 import {LIMITS} from '@dallal/rules/limits';
+import ipaddr from 'ipaddr.js';
 import {identifierHash, keyedHash} from '../core/keyedHash.js';
 import {refuse} from './refusals.js';
 import {t} from './wording.js';
 
 const CODE_LIFE_MS = LIMITS.codeMinutes * 60_000;
 const RESEND_MS = LIMITS.codeResendSeconds * 1000;
+
+/** An IPv6 subscriber can send from any address of a /64, so that counts as one. */
+const networkOf = address => {
+  if (!ipaddr.IPv6.isValid(address)) {
+    return address;
+  }
+  const ip = ipaddr.process(address);
+  return ip.kind() === 'ipv6' ? ip.parts.slice(0, 4).join(':') : ip.toString();
+};
 
 /** One-time codes, which prove that someone holds an e-mail address or a phone. They know nothing of accounts. */
 export const createCodes = (
@@ -75,7 +85,9 @@ export const createCodes = (
         throw refuse('phone_sign_in_off');
       }
       await perAddress.spend(
-        keyedHash(settings.secret, 'address', address).toString('hex'),
+        keyedHash(settings.secret, 'address', networkOf(address)).toString(
+          'hex',
+        ),
       );
       const code = String(randomInt(10 ** LIMITS.codeDigits)).padStart(
         LIMITS.codeDigits,
@@ -85,9 +97,10 @@ export const createCodes = (
       const hash = codeHash(identifier, code);
       await store(owner, hash);
       await deliver(identifier, locale, code).catch(async error => {
-        // A sender's message can quote the recipient, so only its codes are logged.
+        // Any message but that of a failed connection can quote the recipient.
+        const detail = error.command === 'CONN' ? error.message : undefined;
         log.error(
-          {cause: error.code, reply: error.responseCode},
+          {cause: error.code, reply: error.responseCode, detail},
           'sign-in code not sent',
         );
         await Promise.all([

@@ -1,9 +1,9 @@
 import * as field from '@dallal/rules/fields';
 import {LIMITS} from '@dallal/rules/limits';
 import {z} from 'zod';
-import {requestLocale} from '../core/http.js';
 import {identifierHash} from '../core/keyedHash.js';
 import {refuse} from '../core/refusal.js';
+import {requestLocale} from '../core/request.js';
 import {DONE, Done} from '../core/shapes.js';
 import {Me, toMe} from './me.js';
 
@@ -16,6 +16,29 @@ export const addSignIn = (
   {settings, http, db, clock},
   {codes, sessions, gate},
 ) => {
+  /** Gives the identifier's account, making it if there is none, unless the identifier is suspended. */
+  const openAccount = (identifier, locale) =>
+    db.transaction(async tx => {
+      const hash = identifierHash(settings.secret, identifier);
+      // An operator who is suspending an earlier account either finishes first, or finds this one too.
+      await tx.rows(
+        'SELECT FROM users WHERE identifier_hash = $1 ORDER BY id FOR NO KEY UPDATE',
+        [hash],
+      );
+      const suspension = await tx.row(
+        'SELECT reason FROM suspensions WHERE identifier_hash = $1',
+        [hash],
+      );
+      if (suspension) {
+        throw refuse('suspended', suspension);
+      }
+      return tx.row(
+        `INSERT INTO users (auth_subject, identifier_hash, locale, created_at) VALUES ($1, $2, $3, $4)
+         ON CONFLICT (auth_subject) DO UPDATE SET identifier_hash = $2 RETURNING *`,
+        [identifier, hash, locale, new Date(clock.now())],
+      );
+    });
+
   http.get(
     '/auth/methods',
     {
@@ -61,18 +84,7 @@ export const addSignIn = (
     async request => {
       const {identifier, locale = requestLocale(request)} = request.body;
       await codes.redeem(request.body);
-      const suspension = await db.row(
-        'SELECT reason FROM suspensions WHERE identifier_hash = $1',
-        [identifierHash(settings.secret, identifier)],
-      );
-      if (suspension) {
-        throw refuse('suspended', suspension);
-      }
-      const user = await db.row(
-        `INSERT INTO users (auth_subject, locale, created_at) VALUES ($1, $2, $3)
-         ON CONFLICT (auth_subject) DO UPDATE SET locale = users.locale RETURNING *`,
-        [identifier, locale, new Date(clock.now())],
-      );
+      const user = await openAccount(identifier, locale);
       return {token: await sessions.begin(user.id), user: toMe(user, settings)};
     },
   );

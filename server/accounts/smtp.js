@@ -1,12 +1,12 @@
 import nodemailer from 'nodemailer';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 const WAIT_MS = 8000;
 
 /** Sends e-mail over SMTP. A code crosses a network only under TLS; on loopback it crosses none. */
 export const createSmtpSender = ({smtpUrl, mailFrom}) => {
-  const isLocal = LOOPBACK.test(new URL(smtpUrl).hostname);
   const url = new URL(smtpUrl);
+  const isLocal = LOOPBACK.test(url.hostname);
   // Nodemailer reads its options from the address.
   const options = {
     requireTLS: !isLocal,

@@ -5,7 +5,7 @@ const RETRY_AFTER_MS = 30_000;
  * shows' queues and cannot be one transaction, so a job finishes it if this process does not.
  */
 export const createWithdrawal = (
-  {db, clock, jobs},
+  {db, clock, jobs, log},
   {gate, auction, photos, room, shows},
 ) => {
   const withdraw = async ({userId}) => {
@@ -40,6 +40,10 @@ export const createWithdrawal = (
       {userId},
       {runAt: clock.now() + RETRY_AFTER_MS},
     );
-    tx.afterCommit(() => withdraw({userId}));
+    tx.afterCommit(() =>
+      withdraw({userId}).catch(err =>
+        log.warn({err}, 'withdrawal left to its job'),
+      ),
+    );
   };
 };

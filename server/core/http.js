@@ -1,17 +1,15 @@
 import {LIMITS} from '@dallal/rules/limits';
-import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {addReference} from './reference.js';
 import {asRefusal, invalidFields, refuse} from './refusal.js';
+import {sendRefusalPage} from './refusalPage.js';
+import {wantsPage} from './request.js';
 
 const UPLOAD_WITHIN_MS = 120_000;
 
-// An address can carry a search or a signed link, and a driver's error the row it
-// refused, so the log takes named fields only.
+// The log takes named fields only: a URL can hold a search or a signed link, and a
+// database error can hold the row that it refused.
 const serializers = {
   req: request => ({method: request.method, route: request.routeOptions.url}),
   err: error =>
@@ -44,7 +42,37 @@ const refusalFor = (error, log) => {
 
 const sendRefusal = (error, request, reply) => {
   const {status, body} = refusalFor(error, request.log);
-  reply.code(status).type('application/json').send(body);
+  reply.code(status);
+  if (body.retryAfterSec) {
+    reply.header('retry-after', body.retryAfterSec);
+  }
+  if (wantsPage(request)) {
+    sendRefusalPage(request, reply);
+  } else {
+    reply.type('application/json').send(body);
+  }
+};
+
+/** Clients label a request that has no body as JSON or as a form, and leave `?cursor=` empty for a first page. */
+const readEmptyAsAbsent = http => {
+  const parsers = {
+    'application/json': http.getDefaultJsonParser('error', 'error'),
+    '*': (request, body, done) =>
+      done(refuse('invalid', {error: 'Send the body as application/json'})),
+  };
+  for (const [type, parse] of Object.entries(parsers)) {
+    http.addContentTypeParser(
+      type,
+      {parseAs: 'string'},
+      (request, body, done) =>
+        body === '' ? done(null) : parse(request, body, done),
+    );
+  }
+  http.addHook('preValidation', async request => {
+    request.query = Object.fromEntries(
+      Object.entries(request.query).filter(([, value]) => value !== ''),
+    );
+  });
 };
 
 /** Fastify with zod schemas, one shape of refusal, and OpenAPI drawn from the routes. */
@@ -63,44 +91,14 @@ export const createHttp = async ({settings, logStream}) => {
     sendRefusal(refuse('not_found'), request, reply),
   );
 
-  // Many clients label every request as JSON, including those that have no body.
-  const parseJson = http.getDefaultJsonParser('error', 'error');
-  http.addContentTypeParser(
-    'application/json',
-    {parseAs: 'string'},
-    (request, body, done) =>
-      body === '' ? done(null) : parseJson(request, body, done),
-  );
-
-  await http.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: {title: 'Dallal', version: '1'},
-      components: {
-        securitySchemes: {session: {type: 'http', scheme: 'bearer'}},
-      },
-      security: [{session: []}],
-    },
-    transform: entry => {
-      const {schema, url} = jsonSchemaTransform(entry);
-      return {
-        url,
-        schema: entry.route.config?.public ? {...schema, security: []} : schema,
-      };
-    },
+  // A phone's HTTP cache would keep contacts on its disk after a sign-out.
+  http.addHook('onRequest', async (request, reply) => {
+    reply.headers({
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+    });
   });
-  http.get(
-    '/openapi.json',
-    {config: {public: true}, schema: {summary: 'This reference'}},
-    () => http.swagger(),
-  );
-
+  readEmptyAsAbsent(http);
+  await addReference(http);
   return http;
 };
-
-/** The server's address as the public reaches it, for links that leave the app. */
-export const publicOrigin = (settings, request) =>
-  settings.publicUrl ?? `${request.protocol}://${request.host}`;
-
-export const requestLocale = request =>
-  /^ar\b/i.test(request.headers['accept-language']) ? 'ar' : 'en';

@@ -1,8 +1,6 @@
 import {fileURLToPath} from 'node:url';
-import * as field from '@dallal/rules/fields';
 import {Eta} from 'eta';
 import {z} from 'zod';
-import {requestLocale} from './http.js';
 
 const templates = new Eta({
   views: fileURLToPath(new URL('..', import.meta.url)),
@@ -11,11 +9,12 @@ const templates = new Eta({
 const POLICY =
   "default-src 'none'; img-src 'self' data:; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'";
 
-export const pageQuery = z.object({lang: field.locale.optional()});
-
-/** The language that the link names, or else the browser's first. */
-export const pageLocale = request =>
-  request.query.lang ?? requestLocale(request);
+export const pageQuery = z.object({
+  lang: z
+    .string()
+    .describe('ar for Arabic. Any other gives English')
+    .optional(),
+});
 
 /**
  * Sends a template, named from server/, inside the site's frame. Eta escapes what it prints.
@@ -24,11 +23,7 @@ export const pageLocale = request =>
 export const sendPage = (reply, template, data) =>
   reply
     .type('text/html; charset=utf-8')
-    .headers({
-      'content-security-policy': POLICY,
-      'x-content-type-options': 'nosniff',
-      vary: 'accept-language',
-    })
+    .header('content-security-policy', POLICY)
     .send(
       templates.render('core/page', {
         ...data,

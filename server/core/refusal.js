@@ -6,10 +6,16 @@ export class Refusal {
   }
 }
 
+/** The tables of all features together, for the API reference. */
+export const EVERY_REFUSAL = {};
+
 /** Turns a feature's table of `code: [status, English]` into `refuse(code, extra)`. */
-export const refusalsFrom = table => (code, extra) => {
-  const [status, error] = table[code];
-  return new Refusal(status, code, error, extra);
+export const refusalsFrom = table => {
+  Object.assign(EVERY_REFUSAL, table);
+  return (code, extra) => {
+    const [status, error] = table[code];
+    return new Refusal(status, code, error, extra);
+  };
 };
 
 export const REFUSALS = {

@@ -14,6 +14,14 @@ export const Person = z.object({
   deleted: z.boolean(),
 });
 
+/** The columns of a Person, from the `users` row called `u`. */
+export const PERSON_COLUMNS =
+  'u.id, u.display_name, u.deleted_at IS NOT NULL AS deleted';
+
+/** SQL for a time inside JSON, where PostgreSQL would write it in the connection's zone. */
+export const timeJson = column =>
+  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 /** SQL for the Person in the `users` row called `alias`, with any further `{field: column}`. */
 export const personJson = (alias, more = {}) => {
   const pairs = Object.entries({

@@ -3,7 +3,7 @@ import {SHOW_STATUSES} from '@dallal/rules/shows';
 import {z} from 'zod';
 import {Item, ITEM_COLUMNS} from './items.js';
 import {found, refuse} from './refusal.js';
-import {Person, personJson} from './shapes.js';
+import {Person, PERSON_COLUMNS, personJson} from './shapes.js';
 
 const text = z.string();
 const RatedPerson = Person.extend({
@@ -53,7 +53,7 @@ const AFTERMATH = `i.fell_through_at IS NOT NULL AS fell_through,
 export const OWN_ITEM_COLUMNS = `${ITEM_COLUMNS}, ${AFTERMATH}, i.reserve_price,
   (SELECT count(*) FROM calls WHERE item_id = i.id) AS call_count`;
 
-/** A show's `turn` in a cursor. */
+/** The `turn` column, which orders the shows of one status, as part of a cursor. */
 export const turnKey = z.string().regex(/^-?\d{1,15}$/);
 
 // In the SQL below, $1 is the id of the user who is looking.
@@ -79,7 +79,7 @@ export const SHOW_COLUMNS = `
 
 /** The columns of a Seller, from the `users` row called `u`. */
 export const SELLER_COLUMNS = `
-  u.id, u.display_name, u.deleted_at IS NOT NULL AS deleted, u.rating_avg, u.rating_count, u.created_at,
+  ${PERSON_COLUMNS}, u.rating_avg, u.rating_count, u.created_at,
   coalesce((SELECT followers FROM follower_counts WHERE seller_id = u.id), 0) AS follower_count,
   ${follows('u.id')} AS following, ${hasBlocked('u.id')} AS blocked`;
 

@@ -1,9 +1,9 @@
 import * as field from '@dallal/rules/fields';
 import {z} from 'zod';
-import {identifierHash} from '../core/keyedHash.js';
-import {found} from '../core/refusal.js';
 import {DONE, Done} from '../core/shapes.js';
+import {forgetIdentifierUnlessReported} from './erasure.js';
 import {refuse} from './refusals.js';
+import {createSuspensions} from './suspensions.js';
 import {readTarget} from './targets.js';
 
 const TARGET_OF = {remove_message: 'message', stop_show: 'show'};
@@ -29,45 +29,9 @@ const actForm = z
 /** What an operator does. Each act is recorded, and all but a restore close the target's reports. */
 export const addActs = (
   http,
-  {settings, db, clock},
+  {db, clock},
   {accounts, room, shows, tellOperators},
 ) => {
-  const suspend = async (tx, {operatorId, subjectId, reason, at}) => {
-    if (subjectId === operatorId) {
-      throw refuse('not_yourself');
-    }
-    const account = await tx.row(
-      'UPDATE users SET suspended_at = $2 WHERE id = $1 AND deleted_at IS NULL RETURNING auth_subject',
-      [subjectId, at],
-    );
-    if (!account) {
-      throw refuse('account_deleted');
-    }
-    await tx.rows(
-      `INSERT INTO suspensions (identifier_hash, user_id, reason, created_at) VALUES ($1, $2, $3, $4)
-       ON CONFLICT (user_id) DO UPDATE SET reason = $3`,
-      [
-        identifierHash(settings.secret, account.authSubject),
-        subjectId,
-        reason,
-        at,
-      ],
-    );
-    await accounts.withdraw(tx, subjectId);
-  };
-
-  const restore = async (tx, {subjectId}) => {
-    found(
-      await tx.row(
-        'DELETE FROM suspensions WHERE user_id = $1 RETURNING true',
-        [subjectId],
-      ),
-    );
-    await tx.rows('UPDATE users SET suspended_at = NULL WHERE id = $1', [
-      subjectId,
-    ]);
-  };
-
   const record = async (
     tx,
     {operatorId, subjectId, action, targetType, targetId, reason, at},
@@ -87,7 +51,7 @@ export const addActs = (
 
   // These two are safe to repeat, so a failure before the record leaves the report open for another try.
   const onContent = {remove_message: room.removeMessage, stop_show: shows.stop};
-  const onAccount = {suspend, restore};
+  const onAccount = createSuspensions(accounts);
 
   http.post(
     '/operator/acts',
@@ -102,7 +66,7 @@ export const addActs = (
       if ((TARGET_OF[body.action] ?? body.targetType) !== body.targetType) {
         throw refuse('act_does_not_fit');
       }
-      const {subjectId} = found(await readTarget(db, body));
+      const {subjectId} = await readTarget(db, body);
       const act = {
         ...body,
         subjectId,
@@ -114,6 +78,8 @@ export const addActs = (
         await onAccount[act.action]?.(tx, act);
         await record(tx, act);
       });
+      // After the commit, so that the later of two acts at once sees both cases closed.
+      await forgetIdentifierUnlessReported(db, subjectId);
       await tellOperators();
       return DONE;
     },

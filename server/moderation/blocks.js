@@ -1,7 +1,8 @@
 import {LIMITS} from '@dallal/rules/limits';
 import {byTime, PAGE_LIMIT, pageOf, toPage} from '../core/paging.js';
 import {found} from '../core/refusal.js';
-import {byId, DONE, Done, Person} from '../core/shapes.js';
+import {byId, DONE, Done, Person, PERSON_COLUMNS} from '../core/shapes.js';
+import {lockAccount} from '../core/standing.js';
 import {refuse} from './refusals.js';
 
 export const addBlocks = ({http, db, clock, refresh}, {auction, room}) => {
@@ -28,7 +29,7 @@ export const addBlocks = ({http, db, clock, refresh}, {auction, room}) => {
     },
     async ({user, query: {cursor = [null, null]}}) => {
       const rows = await db.rows(
-        `SELECT u.id, u.display_name, u.deleted_at IS NOT NULL AS deleted, b.created_at
+        `SELECT ${PERSON_COLUMNS}, b.created_at
          FROM blocks b JOIN users u ON u.id = b.blocked_id
          WHERE b.blocker_id = $1 AND ($2::timestamptz IS NULL OR (b.created_at, b.blocked_id) < ($2, $3))
          ORDER BY b.created_at DESC, b.blocked_id DESC ${PAGE_LIMIT}`,
@@ -46,6 +47,7 @@ export const addBlocks = ({http, db, clock, refresh}, {auction, room}) => {
         throw refuse('not_yourself');
       }
       await db.transaction(async tx => {
+        await lockAccount(tx, user);
         found(
           await tx.row('SELECT true FROM users WHERE id = $1', [params.id]),
         );

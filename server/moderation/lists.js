@@ -1,7 +1,7 @@
 import * as field from '@dallal/rules/fields';
 import {z} from 'zod';
 import {byTime, PAGE_LIMIT, pageOf, toPage} from '../core/paging.js';
-import {Person, personJson} from '../core/shapes.js';
+import {Person, PERSON_COLUMNS, personJson, timeJson} from '../core/shapes.js';
 
 const REPORTS_SHOWN = 20;
 const text = z.string();
@@ -63,7 +63,7 @@ export const addOperatorLists = (http, db) => {
             (SELECT count(*) FROM reports WHERE case_id = c.id) AS count,
             to_json(array(
               SELECT json_build_object('id', r.id, 'reason', r.reason, 'snapshot', r.snapshot, 'reporter', ${personJson('p')},
-                       'createdAt', to_char(r.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+                       'createdAt', ${timeJson('r.created_at')})
               FROM reports r JOIN users p ON p.id = r.reporter_id
               WHERE r.case_id = c.id ORDER BY r.created_at LIMIT ${REPORTS_SHOWN}
             )) AS reports
@@ -86,7 +86,7 @@ export const addOperatorLists = (http, db) => {
     '/operator/suspensions',
     'Suspended accounts, newest first',
     Suspension,
-    `SELECT u.id, u.display_name, u.deleted_at IS NOT NULL AS deleted, x.reason, x.created_at
+    `SELECT ${PERSON_COLUMNS}, x.reason, x.created_at
      FROM suspensions x JOIN users u ON u.id = x.user_id
      WHERE $1::timestamptz IS NULL OR (x.created_at, x.user_id) < ($1, $2)
      ORDER BY x.created_at DESC, x.user_id DESC`,

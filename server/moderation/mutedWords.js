@@ -33,10 +33,10 @@ export const addMutedWords = ({http, db}) => {
     },
     async ({user, body}) => {
       const words = distinct(body.words);
-      await db.rows('UPDATE users SET muted_words = $2 WHERE id = $1', [
-        user.id,
-        words,
-      ]);
+      await db.rows(
+        'UPDATE users SET muted_words = $2 WHERE id = $1 AND deleted_at IS NULL',
+        [user.id, words],
+      );
       return {words};
     },
   );

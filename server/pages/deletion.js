@@ -41,6 +41,7 @@ export const addDeletionPage = ({http, db, log}, {accounts, pageData}) => {
         config: {public: true},
         schema: {
           summary: 'The page that deletes an account without the app',
+          produces: ['text/html'],
           querystring: pageQuery,
         },
       },
@@ -60,6 +61,8 @@ export const addDeletionPage = ({http, db, log}, {accounts, pageData}) => {
           summary: "That page's form",
           querystring: pageQuery,
           body: typedForm,
+          consumes: ['application/x-www-form-urlencoded'],
+          produces: ['text/html'],
         },
       },
       async (request, reply) => {

@@ -34,11 +34,11 @@ export const en = {
     sections: [
       [
         'What we store',
-        'The e-mail address or phone number that you sign in with. Your profile: name, phone number, optional contact e-mail, language, currency and alert choices. Your shows, items and photos; bids, secret maximums, budgets, wins and offers; chat messages, ratings and reports; follows, reminders, starred lots, blocks and muted words. Which show you are watching, while you watch it. A token for each device that receives alerts, and the alerts that are waiting for it.',
+        'The e-mail address or phone number that you sign in with. Your profile: name, phone number, optional contact e-mail, language, currency and alert choices. Your shows, items and photos; bids, secret maximums, budgets, wins and offers; chat messages, ratings and reports; follows, reminders, starred lots, blocks and muted words. Reports about you, with a copy of what was reported, and what hosts and operators did about you. Which show you are watching, while you watch it. A token for each device that receives alerts, and the alerts that are waiting for it.',
       ],
       [
         'What other users see',
-        'Your name, your shows and their photos, your chat messages, the ratings you give and receive, and that you lead or have won a lot. A seller also sees your bids in their show and how many purchases you have completed. Anyone with the link to a show can see its cover, title, time and seller. Location and other metadata are removed from photos.',
+        'Your name, your shows and their photos, your chat messages, the ratings you give and receive, and that you lead or have won a lot. A seller also sees your bids in their show and how many purchases you have completed. An operator sees the reports that you make and those about you. Anyone with the link to a show can see its cover, title, time and seller. Location and other metadata are removed from photos.',
       ],
       [
         'Who sees your phone number',
@@ -50,7 +50,7 @@ export const en = {
       ],
       [
         'Codes, sessions and logs',
-        'Sign-in codes and session tokens are stored only as hashes. A session ends after {{limits.sessionIdleDays}} days without use. To limit abuse, a keyed hash of your network address is kept for up to two hours after you ask for a code. The app has no advertising or tracking, and talks only to this server. Your address is passed to the service that delivers your code.',
+        'Sign-in codes and session tokens are stored only as hashes. A session ends after {{limits.sessionIdleDays}} days without use. To limit abuse, keyed hashes of your network address and of what you sign in with are counted for up to two hours after you ask for a code. The app has no advertising or tracking, and talks only to this server. What you sign in with is passed to the service that delivers your code.',
       ],
       ['Deleting your account', '$t(deletion.effects)'],
     ],
@@ -58,7 +58,7 @@ export const en = {
   deletion: {
     title: 'Delete your account',
     effects:
-      'Deleting your account, in Settings or on this site, erases your name, phone numbers, e-mail addresses, devices, follows, reminders, chat messages, rating comments and every photo that no sale needs. Your live show ends and your future shows are cancelled. Past shows, bids, wins, stars and the reports you made stay, under “Deleted user”. If the account is suspended, a keyed hash of what you sign in with is kept with the reason, so that the suspension holds. This cannot be undone.',
+      'Deleting your account, in Settings or on this site, erases your name, phone numbers, e-mail addresses, devices, follows, reminders, chat messages, rating comments and every photo that no sale needs. Your live show ends and your future shows are cancelled. Past shows, bids, wins, stars and the reports you made stay, under “Deleted user”. If the account is suspended, a keyed hash of what you sign in with is kept with the reason, so that the suspension holds. If a report about it is open, that hash is kept until an operator decides. This cannot be undone.',
     identifier: 'The e-mail address or phone number that you sign in with',
     send: 'Send me a code',
     sent: 'We sent a code to',

@@ -1,4 +1,5 @@
-import {pageLocale, pageQuery, sendPage} from '../core/page.js';
+import {pageQuery, sendPage} from '../core/page.js';
+import {requestLocale} from '../core/request.js';
 import {createTranslator} from '../core/translate.js';
 import {ar} from './ar.js';
 import {addDeletionPage} from './deletion.js';
@@ -11,7 +12,7 @@ export const addPages = (core, {accounts}) => {
   const {settings, http} = core;
 
   const pageData = (request, name) => {
-    const locale = pageLocale(request);
+    const locale = requestLocale(request);
     return {
       locale,
       title: t(locale, `${name}.title`),
@@ -28,6 +29,7 @@ export const addPages = (core, {accounts}) => {
         schema: {
           summary: `${en[name].title}, as a page`,
           querystring: pageQuery,
+          produces: ['text/html'],
         },
       },
       (request, reply) => {

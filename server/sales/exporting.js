@@ -44,6 +44,7 @@ export const addExporting = ({http, db, clock, settings}) => {
       config: {public: true},
       schema: {
         summary: 'The file behind an export link',
+        produces: ['text/csv'],
         params: byId,
         querystring: z.object({
           expires: z.coerce.number(),
@@ -70,11 +71,12 @@ export const addExporting = ({http, db, clock, settings}) => {
          FROM items i WHERE show_id = $1 ORDER BY position`,
         [id],
       );
-      reply.type('text/csv; charset=utf-8').headers({
-        'content-disposition': `attachment; filename="dallal-${show.heldAt.slice(0, 10)}.csv"`,
-        'cache-control': 'no-store',
-        'x-content-type-options': 'nosniff',
-      });
+      reply
+        .type('text/csv; charset=utf-8')
+        .header(
+          'content-disposition',
+          `attachment; filename="dallal-${show.heldAt.slice(0, 10)}.csv"`,
+        );
       return toSpreadsheet(items, show);
     },
   );

@@ -3,7 +3,7 @@ import {toDecimal} from '@dallal/rules/money';
 import {isLeftOver} from '@dallal/rules/shows';
 import {z} from 'zod';
 import {cursorOf, key, PAGE_LIMIT, pageOf, toPage} from '../core/paging.js';
-import {byId, Person} from '../core/shapes.js';
+import {byId, Person, timeJson} from '../core/shapes.js';
 import {OWN_ITEM_COLUMNS, ownedBy, OwnItem} from '../core/shows.js';
 import {bestRemainingBid} from './bidders.js';
 import {Contact, contactFor, contactOf, personOf} from './contact.js';
@@ -55,9 +55,6 @@ const Totals = z.object({
 const byPosition = z.object({cursor: cursorOf(key.number)});
 const STANDS = "status = 'sold' AND fell_through_at IS NULL";
 
-// Inside JSON, PostgreSQL writes a time in the connection's zone.
-const inUtc = time => time && new Date(time).toISOString();
-
 /** What a show came to, for its seller: by lot, by buyer and in all. */
 export const addResults = ({http, db, clock}) => {
   const forSeller = (url, schema, read) =>
@@ -82,10 +79,6 @@ export const addResults = ({http, db, clock}) => {
       ...item,
       currency,
       winner: contactFor(item, item.winner),
-      offer: item.offer && {
-        ...item.offer,
-        expiresAt: inUtc(item.offer.expiresAt),
-      },
       canRerun,
       canOffer: nextOfferAmount !== null,
       nextOfferAmount,
@@ -104,7 +97,8 @@ export const addResults = ({http, db, clock}) => {
         `SELECT ${OWN_ITEM_COLUMNS}, ${contactOf('i.winner_id')} AS winner,
            CASE WHEN NOT (${STANDS}) THEN (SELECT amount FROM (${bestRemainingBid('i.id', '$2')}) best) END AS best_remaining,
            (SELECT json_build_object(
-              'id', o.id, 'amount', o.amount::text, 'expiresAt', o.expires_at, 'buyer', ${personOf('o.buyer_id')},
+              'id', o.id, 'amount', o.amount::text, 'expiresAt', ${timeJson('o.expires_at')},
+              'buyer', ${personOf('o.buyer_id')},
               'status', CASE WHEN o.status = 'open' AND o.expires_at <= $3 THEN 'expired' ELSE o.status END)
             FROM offers o WHERE o.item_id = i.id ORDER BY o.expires_at DESC LIMIT 1) AS offer
          FROM items i WHERE i.show_id = $1 AND i.position > $4 ORDER BY i.position ${PAGE_LIMIT}`,
@@ -128,22 +122,14 @@ export const addResults = ({http, db, clock}) => {
       const buyers = await db.rows(
         `SELECT ${contactOf('i.winner_id')} AS buyer, sum(final_price) AS total, min(position) AS first_lot,
            json_agg(json_build_object(
-             'id', id, 'position', position, 'title', title, 'finalPrice', final_price::text, 'completedAt', completed_at
+             'id', id, 'position', position, 'title', title, 'finalPrice', final_price::text,
+             'completedAt', ${timeJson('completed_at')}
            ) ORDER BY position) AS items
          FROM items i WHERE show_id = $1 AND ${STANDS}
          GROUP BY winner_id HAVING min(position) > $2 ORDER BY first_lot ${PAGE_LIMIT}`,
         [show.id, ...cursor],
       );
-      return toPage(
-        buyers.map(row => ({
-          ...row,
-          items: row.items.map(item => ({
-            ...item,
-            completedAt: inUtc(item.completedAt),
-          })),
-        })),
-        row => [row.firstLot],
-      );
+      return toPage(buyers, row => [row.firstLot]);
     },
   );
 

@@ -12,7 +12,7 @@ export const addSettling = ({http, db, clock}, {alerts, auction, announce}) => {
         db.transaction(async tx => {
           // Accounts are locked before shows, or this could deadlock with the buyer's deletion.
           await tx.rows(
-            'SELECT FROM users WHERE id = (SELECT winner_id FROM items WHERE id = $1) FOR KEY SHARE',
+            'SELECT FROM users WHERE id = (SELECT winner_id FROM items WHERE id = $1) FOR NO KEY UPDATE',
             [params.id],
           );
           const {show, item} = await lockItem(tx, params.id);

@@ -1,8 +1,9 @@
 import {showAllows} from '@dallal/rules/shows';
 import {toDecimal} from '@dallal/rules/money';
 import {z} from 'zod';
-import {publicOrigin} from '../core/http.js';
 import {Item, ITEM_COLUMNS} from '../core/items.js';
+import {publicOrigin} from '../core/request.js';
+import {byId} from '../core/shapes.js';
 import {
   hasBlocked,
   OWN_ITEM_COLUMNS,
@@ -72,4 +73,18 @@ export const readDetail = async ({db, settings}, request, showId) => {
     spent: spent ?? toDecimal(0, show.currency),
     shareUrl: shareUrlOf(settings, request, show),
   };
+};
+
+export const addDetail = core => {
+  core.http.get(
+    '/shows/:id',
+    {
+      schema: {
+        summary: 'A show with its items',
+        params: byId,
+        response: {200: ShowDetail},
+      },
+    },
+    request => readDetail(core, request, request.params.id),
+  );
 };

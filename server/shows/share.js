@@ -1,9 +1,9 @@
 import {links} from '@dallal/rules/links';
 import {isRunningLate} from '@dallal/rules/shows';
 import {isolate} from '@dallal/rules/text';
-import {publicOrigin} from '../core/http.js';
-import {pageLocale, pageQuery, sendPage} from '../core/page.js';
+import {pageQuery, sendPage} from '../core/page.js';
 import {found} from '../core/refusal.js';
+import {publicOrigin, requestLocale} from '../core/request.js';
 import {byId} from '../core/shapes.js';
 import {SHOW_COLUMNS} from '../core/shows.js';
 import {inGoodStanding} from '../core/standing.js';
@@ -41,25 +41,18 @@ export const addSharePage = ({http, db, clock, settings}) => {
         summary: "A show's page for sharing",
         params: byId,
         querystring: pageQuery,
+        produces: ['text/html'],
       },
     },
     async (request, reply) => {
-      const locale = pageLocale(request);
+      const locale = requestLocale(request);
       const show = found(
         await db.row(
-          `SELECT ${SHOW_COLUMNS}, ${inGoodStanding('host')} AS available
-           FROM shows s JOIN users host ON host.id = s.seller_id WHERE s.id = $2 AND s.status <> 'draft'`,
+          `SELECT ${SHOW_COLUMNS} FROM shows s JOIN users host ON host.id = s.seller_id
+           WHERE s.id = $2 AND s.status <> 'draft' AND ${inGoodStanding('host')}`,
           [null, request.params.id],
         ),
       );
-      if (!show.available) {
-        return sendPage(reply.code(404), 'shows/share', {
-          locale,
-          title: t(locale, 'gone'),
-          about: t(locale, 'about'),
-        });
-      }
-
       const origin = publicOrigin(settings, request);
       const live = show.status === 'live';
       const seller = t(locale, 'seller', {
@@ -77,13 +70,11 @@ export const addSharePage = ({http, db, clock, settings}) => {
         locale,
         title: show.title,
         about: t(locale, 'about'),
-        show: {
-          posterUrl: show.posterUrl,
-          seller,
-          when,
-          link,
-          action: t(locale, live ? 'join' : 'open'),
-        },
+        posterUrl: show.posterUrl,
+        seller,
+        when,
+        link,
+        action: t(locale, live ? 'join' : 'open'),
         meta: {
           'og:type': 'website',
           'og:site_name': t(locale, 'name'),

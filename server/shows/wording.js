@@ -8,7 +8,6 @@ export const t = createTranslator({
     seller: 'Hosted by {{name}}',
     open: 'Open in Dallal',
     join: 'Join in Dallal',
-    gone: 'This show is no longer available',
     when: {
       scheduled: '{{time}}',
       late: 'Running late',
@@ -23,7 +22,6 @@ export const t = createTranslator({
     seller: 'البائع: {{name}}',
     open: 'افتح في دلّال',
     join: 'ادخل المزاد في دلّال',
-    gone: 'لم يعد هذا المزاد متاحًا',
     when: {
       scheduled: '{{time}}',
       late: 'تأخّر عن موعده',

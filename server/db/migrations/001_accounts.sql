@@ -9,6 +9,8 @@ CREATE DOMAIN amount AS numeric CHECK (VALUE > 0 AND VALUE <= 999999999 AND scal
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   auth_subject text UNIQUE,
+  -- A keyed hash of auth_subject. A deleted account keeps it only while a report about it is open.
+  identifier_hash bytea,
   display_name text CHECK (char_length(display_name) BETWEEN 2 AND 40),
   -- The name in the one spelling that search compares.
   folded_name text NOT NULL DEFAULT '',
@@ -29,6 +31,7 @@ CREATE TABLE users (
   CONSTRAINT deleted_users_keep_no_contact
     CHECK (deleted_at IS NULL OR num_nonnulls(auth_subject, phone, contact_email) = 0)
 );
+CREATE INDEX ON users (identifier_hash);
 
 CREATE TABLE sign_in_codes (
   identifier_hash bytea PRIMARY KEY,
