@@ -30,8 +30,8 @@ export const createFakeVideo = () => {
 
   return {
     subscribe: open,
-    publish: () => ({
-      ...open(),
+    publish: show => ({
+      ...open(show),
       flip: async () => {},
       setMuted: async () => {},
     }),
