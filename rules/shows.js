@@ -19,8 +19,8 @@ export const SHOW_STATUSES = [
 
 const ALLOWED_WHILE = {
   edit: ['draft', 'scheduled', 'live'],
-  // Once buyers can see a show they leave maximums and budgets, which must keep their meaning.
-  changeCurrency: ['draft'],
+  // The server also refuses once a buyer has set a maximum or a budget.
+  changeCurrency: ['draft', 'scheduled'],
   // The smallest one is the step between bids.
   changeQuickBids: ['draft', 'scheduled'],
   schedule: ['draft', 'scheduled'],

@@ -25,9 +25,9 @@ test('only a draft or scheduled show can be scheduled, started or deleted', () =
   }
 });
 
-test('a show can be edited until it is over, and its currency only as a draft', () => {
+test('a show can be edited until it is over, and its currency until it is live', () => {
   assert.deepEqual(statusesFor('edit'), ['draft', 'live', 'scheduled']);
-  assert.deepEqual(statusesFor('changeCurrency'), ['draft']);
+  assert.deepEqual(statusesFor('changeCurrency'), ['draft', 'scheduled']);
 });
 
 test('a show is scheduled from 10 minutes to a year ahead', () => {

@@ -5,6 +5,7 @@ import {enter} from '../support/auction.js';
 import {
   HOUR,
   MINUTE,
+  people,
   playedShow,
   registerDevice,
   schedule,
@@ -166,4 +167,47 @@ test('a starred lot is called once when it is next, and once when it opens', asy
   await host.does('lot:open', {itemId: starred, timerSec: null});
   assert.deepEqual(await kindsSentTo(buyer), ['lot_next', 'lot_open']);
   assert.deepEqual(await kindsSentTo(quiet), []);
+});
+
+test('reminders and calls are swept a day after their show is over, and no sooner', async () => {
+  const [seller, buyer] = await people(server, 'Salem', 'Amal');
+  const over = await scheduledShow(server, seller);
+  const ahead = await scheduledShow(server, seller, {inMs: 100 * HOUR});
+  for (const {id, items} of [over, ahead]) {
+    await buyer.put(`/shows/${id}/reminder`);
+    await buyer.put(`/items/${items[0].id}/call`);
+  }
+  await seller.post(`/shows/${over.id}/start`);
+  await server.jobsDone();
+  await (await seller.connect()).ask('show:end', {showId: over.id});
+  const keptAfterSweep = async () => {
+    await server.runJob('sweep_interests');
+    const shows = await Promise.all(
+      [over, ahead].map(({id}) => buyer.get(`/shows/${id}`)),
+    );
+    return shows.flatMap(({reminded, items}) => [reminded, items[0].called]);
+  };
+  assert.deepEqual(await keptAfterSweep(), [true, true, true, true]);
+  await server.advance(25 * HOUR);
+  assert.deepEqual(await keptAfterSweep(), [false, false, true, true]);
+  await server.runJob('sweep_called_lots');
+  assert.deepEqual(
+    await server.db.rows('SELECT FROM called_lots WHERE item_id = $1', [
+      over.items[0].id,
+    ]),
+    [],
+  );
+});
+
+test('whoever has a maximum on a lot is told when what they saw of it changes, and not when its timer does', async () => {
+  const [seller, buyer] = await people(server, 'Salem', 'Amal');
+  const [{id}] = (await scheduledShow(server, seller)).items;
+  await registerDevice(buyer);
+  await (await buyer.connect()).ask('bid:max', {itemId: id, amount: 200});
+  const kindsAfter = async change => {
+    await seller.patch(`/items/${id}`, change);
+    return kindsSentTo(buyer);
+  };
+  assert.deepEqual(await kindsAfter({timerSec: 30}), []);
+  assert.deepEqual(await kindsAfter({title: 'Strap only'}), ['lot_changed']);
 });

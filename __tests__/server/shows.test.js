@@ -133,15 +133,34 @@ test('a change of currency keeps every figure, and is refused whole if one would
   assert.deepEqual(await prices(), ['SAR', '5.00', '12.50', '100.12']);
 });
 
-test('the currency is fixed once buyers can see a show, and the quick bids once it is live', async () => {
+test("a scheduled show's currency can change only while no buyer has a maximum or a budget in it", async () => {
+  const [seller, buyer] = await people(server, 'Salem', 'Amal');
+  const {id, items} = await scheduledShow(server, seller);
+  const {ask} = await buyer.connect();
+  const changeTo = currency =>
+    outcomeOf(seller, 'PATCH', `/shows/${id}`, {currency});
+  for (const [event, target, currency] of [
+    ['bid:max', {itemId: items[0].id}, 'BHD'],
+    ['budget:set', {showId: id}, 'SAR'],
+  ]) {
+    await ask(event, {...target, amount: 200});
+    assert.equal(await changeTo(currency), 'currency_fixed');
+    await ask(event, {...target, amount: null});
+    assert.equal(await changeTo(currency), 'ok');
+  }
+  await ask('bid:max', {itemId: items[0].id, amount: 200});
+  assert.equal((await buyer.get(`/shows/${id}`)).items[0].myMaximum, '200.00');
+});
+
+test('the currency and the quick bids are fixed once a show is live', async () => {
   const seller = await server.person('Salem');
   const path = `/shows/${(await scheduledShow(server, seller)).id}`;
+  await seller.patch(path, {quickBids: [2]});
+  await seller.post(`${path}/start`);
   assert.equal(
     await outcomeOf(seller, 'PATCH', path, {currency: 'BHD'}),
     'currency_fixed',
   );
-  await seller.patch(path, {quickBids: [2]});
-  await seller.post(`${path}/start`);
   assert.equal(
     await outcomeOf(seller, 'PATCH', path, {quickBids: [3]}),
     'quick_bids_fixed',
@@ -390,5 +409,8 @@ test('the shared page previews the show, opens the app, and prints its title as 
 
   await seller.delete('/me');
   const gone = await server.visitor.request('GET', `/s/${show.id}`);
-  assert.deepEqual([gone.status, gone.body.includes('ساعات')], [404, false]);
+  assert.deepEqual(
+    [gone.status, gone.body],
+    [404, {error: 'Not found', code: 'not_found'}],
+  );
 });

@@ -36,6 +36,7 @@ const BudgetSheet = ({visible, onClose, show}) => {
       title={t('kit.budget.title')}
       onClose={onClose}>
       <CeilingForm
+        key={show.currency}
         wording={(key, values) => t(`kit.budget.${key}`, values)}
         current={show.budget}
         currency={show.currency}

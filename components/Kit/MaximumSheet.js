@@ -14,8 +14,8 @@ const MaximumForm = ({show, item, minimum = item.startPrice, onClose}) => {
 
   return (
     <CeilingForm
-      // An amount typed for one lot must never be sent for the next.
-      key={item.id}
+      // An amount typed for one lot or currency must never be sent for another.
+      key={item.id + show.currency}
       wording={(key, values) => t(`kit.maximum.${key}`, values)}
       current={show.items.find(({id}) => id === item.id)?.myMaximum}
       currency={show.currency}

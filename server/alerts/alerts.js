@@ -29,6 +29,12 @@ export const addAlerts = (core, {pushGateway}) => {
     }),
   );
 
+  jobs.every('31 3 * * *', 'sweep_called_lots', () =>
+    db.rows(
+      "DELETE FROM called_lots c USING items i WHERE i.id = c.item_id AND i.status NOT IN ('pending', 'open')",
+    ),
+  );
+
   // Two people deleted at once may each hold an alert that names the other. Waiting for those
   // would deadlock, so a deletion leaves whatever is locked to this job.
   jobs.define('drop_alerts_naming', ({userId}) => dropAlertsNaming(db, userId));
@@ -52,6 +58,7 @@ export const addAlerts = (core, {pushGateway}) => {
     showCancelled: (tx, show) => raise(tx, 'cancelled', show.id),
     lineupChanged,
     lotOpened: (tx, itemId) => jobs.add(tx, 'call_lots', {itemId}),
+    lotChanged: (tx, itemId) => raise(tx, 'lot_changed', itemId),
     lotSold: (tx, itemId) => raise(tx, 'won', itemId),
     saleFellThrough: (tx, lostSale) => raise(tx, 'fell_through', lostSale.id),
     offerChanged: (tx, {id, status}) =>

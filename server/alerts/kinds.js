@@ -29,13 +29,15 @@ const offerNaming = named =>
     named,
   });
 
-// Who hears, and which of their toggles lets it through. $1 is the audience's `key` in the subject.
+// Who hears, and which of their toggles lets it through. $1 is the subject's field that `key` names.
 const REMINDED =
   "SELECT user_id, 'reminders' AS toggle FROM reminders WHERE show_id = $1";
 const FOLLOWERS = `SELECT follower_id AS user_id, 'following' AS toggle FROM follows
   WHERE seller_id = (SELECT seller_id FROM shows WHERE id = $1)`;
 const CALLERS =
   "SELECT user_id, 'lots' AS toggle FROM calls WHERE item_id = $1";
+const MAXIMUM_HOLDERS =
+  "SELECT user_id, 'lots' AS toggle FROM maximums WHERE item_id = $1";
 const crowd = (...groups) => ({groups, key: 'id', heedsBlocks: true});
 const party = key => ({
   groups: ["SELECT $1::uuid AS user_id, 'wins' AS toggle"],
@@ -106,6 +108,14 @@ export const KINDS = {
     ...lotCall,
     holds: whileIn('open'),
     expiry: lasting(3 * MINUTE_MS),
+  },
+  lot_changed: {
+    subject: LOT,
+    holds: whileIn('pending'),
+    audience: crowd(MAXIMUM_HOLDERS),
+    link: links.show,
+    thread: 'change',
+    expiry: lasting(WEEK_MS),
   },
   won: {
     ...toBuyer,

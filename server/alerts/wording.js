@@ -22,6 +22,10 @@ export const t = createTranslator({
       title: 'Bidding is open',
       body: '{{title}} is up now. Tap to bid.',
     },
+    lot_changed: {
+      title: 'The seller changed a lot',
+      body: 'Your secret maximum on {{title}} still stands. Check that you still want it.',
+    },
     won: {
       title: 'You won',
       body: '{{title}} is yours for {{price}}. Contact the seller to arrange it.',
@@ -62,6 +66,10 @@ export const t = createTranslator({
       body: 'اقترب دور «{{title}}». اضغط للدخول.',
     },
     lot_open: {title: 'بدأت المزايدة', body: 'حان دور «{{title}}». زايِد الآن.'},
+    lot_changed: {
+      title: 'عدّل البائع قطعة تهمّك',
+      body: 'ما زال حدّك الأقصى السري على «{{title}}» ساريًا. راجع القطعة بعد التعديل.',
+    },
     won: {
       title: 'مبروك، فزت',
       body: 'رست عليك «{{title}}» بسعر {{price}}. تواصل مع البائع لإتمام الشراء.',

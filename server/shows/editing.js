@@ -10,6 +10,7 @@ import {check, requireProfile} from '../core/refusal.js';
 import {byId} from '../core/shapes.js';
 import {lockShow, ownedBy} from '../core/shows.js';
 import {lockAccount} from '../core/standing.js';
+import {changeCurrency} from './currency.js';
 import {readDetail, ShowDetail} from './detail.js';
 import {CHOSEN_ID, lockOwnShow} from './guards.js';
 import {copyItems} from './lineup.js';
@@ -20,7 +21,7 @@ const showBody = z.object({
   title: field.title,
   categories: field.categories,
   currency: field.currency,
-  quickBids: z.array(field.figure.nullable()).optional(),
+  quickBids: z.array(field.figure.nullable()).nullish(),
   coverUrl: field.photoUrl.nullish(),
 });
 
@@ -42,27 +43,6 @@ const valuesOf = show => [
   show.quickBids,
   show.coverUrl,
 ];
-
-/** Gives each price the new currency's decimals, and refuses rather than round one. */
-const restatePrices = async (tx, showId, currency) => {
-  const items = await tx.rows(
-    'SELECT id, title, start_price, reserve_price FROM items WHERE show_id = $1 ORDER BY position',
-    [showId],
-  );
-  const restated = price =>
-    items.map(({title, [price]: amount}) => {
-      const same = amount && restate(amount, currency);
-      if (amount && !same) {
-        throw refuse('currency_would_round', {title, amount, currency});
-      }
-      return same;
-    });
-  await tx.rows(
-    `UPDATE items i SET start_price = p.start, reserve_price = p.reserve
-     FROM unnest($1::uuid[], $2::numeric[], $3::numeric[]) p (id, start, reserve) WHERE i.id = p.id`,
-    [items.map(({id}) => id), restated('startPrice'), restated('reservePrice')],
-  );
-};
 
 export const addEditing = (core, {photos, announce}) => {
   const {http, db, clock, quotas, refresh} = core;
@@ -156,18 +136,6 @@ export const addEditing = (core, {photos, announce}) => {
       }),
   );
 
-  http.get(
-    '/shows/:id',
-    {
-      schema: {
-        summary: 'A show with its items',
-        params: byId,
-        response: {200: ShowDetail},
-      },
-    },
-    request => readDetail(core, request, request.params.id),
-  );
-
   http.patch(
     '/shows/:id',
     {
@@ -182,10 +150,8 @@ export const addEditing = (core, {photos, announce}) => {
       const {user, params, body} = request;
       await db.transaction(async tx => {
         const before = await lockOwnShow(tx, user, params.id, 'edit');
-        const newCurrency =
-          (body.currency ?? before.currency) !== before.currency;
-        if (newCurrency && !showAllows(before, 'changeCurrency')) {
-          throw refuse('currency_fixed');
+        if (body.currency && body.currency !== before.currency) {
+          await changeCurrency(tx, before, body.currency);
         }
         const show = readShow({...before, ...body});
         if (
@@ -193,9 +159,6 @@ export const addEditing = (core, {photos, announce}) => {
           !isDeepStrictEqual(show.quickBids, before.quickBids)
         ) {
           throw refuse('quick_bids_fixed');
-        }
-        if (newCurrency) {
-          await restatePrices(tx, before.id, show.currency);
         }
         await claimCover(tx, user, body);
         await tx.rows(

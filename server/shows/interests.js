@@ -94,8 +94,23 @@ const addInterest = (
   });
 };
 
-export const addInterests = core =>
+// Long enough for the alert of a cancellation to have reached those who hold a reminder.
+const KEPT_AFTER_SHOW_MS = 86_400_000;
+const IS_LONG_OVER =
+  "s.status IN ('ended', 'cancelled') AND coalesce(s.ended_at, s.scheduled_at) < $1";
+
+export const addInterests = core => {
+  const {db, clock, jobs} = core;
   INTERESTS.forEach(interest => addInterest(core, interest));
+
+  jobs.every('29 3 * * *', 'sweep_interests', () =>
+    db.rows(
+      `WITH swept AS (DELETE FROM reminders r USING shows s WHERE s.id = r.show_id AND ${IS_LONG_OVER})
+       DELETE FROM calls c USING items i, shows s WHERE i.id = c.item_id AND s.id = i.show_id AND ${IS_LONG_OVER}`,
+      [new Date(clock.now() - KEPT_AFTER_SHOW_MS)],
+    ),
+  );
+};
 
 export const eraseInterests = async (tx, userId) => {
   // Locked in one order, since two users who follow each other can be deleted at once.

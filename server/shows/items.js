@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import * as field from '@dallal/rules/fields';
 import {itemForm} from '@dallal/rules/forms';
 import {LIMITS} from '@dallal/rules/limits';
@@ -27,6 +28,14 @@ const itemBody = z.object({
   timerSec: field.timerSec.optional(),
 });
 const intoShow = z.object({showId: field.id, ...CHOSEN_ID});
+
+/** What a buyer went by when they left a maximum. */
+const termsOf = ({title, description, photoUrls, startPrice}) => [
+  title,
+  description,
+  photoUrls.toSorted(),
+  startPrice,
+];
 
 const lockPendingItem = async (tx, user, itemId) => {
   const {show, item} = await lockItem(tx, itemId);
@@ -114,6 +123,12 @@ export const addItems = ({http, db, clock}, {photos, alerts, announce}) => {
         const {show, item} = await lockPendingItem(tx, user, params.id);
         const changed = check(itemForm(show.currency), {...item, ...body});
         await photos.claim(tx, user.id, changed.photoUrls, 'photoUrls');
+        if (
+          show.status !== 'draft' &&
+          !isDeepStrictEqual(termsOf(item), termsOf(changed))
+        ) {
+          await alerts.lotChanged(tx, item.id);
+        }
         announce(tx, show);
         return rewriteItem(tx, item.id, changed);
       }),

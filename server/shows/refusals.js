@@ -7,7 +7,7 @@ export const REFUSALS = {
   already_live: [409, 'End your live show before starting another'],
   currency_fixed: [
     409,
-    'The currency can change only while the show is a draft',
+    'The currency is fixed once the show is live, or a buyer has set a maximum or a budget',
   ],
   currency_would_round: [
     409,

@@ -1,3 +1,4 @@
+import {addDetail} from './detail.js';
 import {addEditing} from './editing.js';
 import {addInterests, eraseInterests} from './interests.js';
 import {addItems} from './items.js';
@@ -11,6 +12,7 @@ export const addShows = (core, {photos, alerts, auction}) => {
   const {announce, refreshReminders} = createNotices(core);
 
   addLists(core);
+  addDetail(core);
   addSellers(core);
   addInterests(core);
   addSharePage(core);
