@@ -37,6 +37,7 @@ export const LIMITS = {
   sessionIdleDays: 90,
   socketsPerUser: 20,
   roomsPerSocket: 20,
+  uploadsAtOnce: 100,
   uploadsPerDay: 5000,
   showsPerDay: 100,
   reportsPerDay: 100,

@@ -1,15 +1,24 @@
 import assert from 'node:assert/strict';
-import {readdir, rename} from 'node:fs/promises';
+import {once} from 'node:events';
+import {mkdtemp, readdir, rename, rm} from 'node:fs/promises';
+import {request} from 'node:http';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
 import {after, test} from 'node:test';
+import {LIMITS} from '@dallal/rules/limits';
 import {thumbnailOf} from '@dallal/rules/photos';
 import sharp from 'sharp';
 import {photoForm} from '../../dev/client.js';
+import {createTurns} from '../../server/photos/turns.js';
 import {startServer} from '../support/server.js';
 import {draftShow, plainPicture} from '../support/shows.js';
+import {until} from '../support/waiting.js';
 
 const server = await startServer({environment: {LOG_LEVEL: 'silent'}});
 const seller = await server.person('Seller');
-after(server.stop);
+const scratch = await mkdtemp(path.join(tmpdir(), 'dallal-scratch-'));
+process.env.TMPDIR = scratch;
+after(() => Promise.all([server.stop(), rm(scratch, {recursive: true})]));
 
 const send = (bytes, label) =>
   seller.request('POST', '/photos', photoForm(bytes, label));
@@ -112,6 +121,53 @@ test('an upload with no photo in it is refused', async () => {
       'photo_missing',
     );
   }
+});
+
+/** An upload of no stated length, whose file has begun and not ended. */
+const beginUpload = bytes => {
+  const upload = request(`${server.url}/photos`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${seller.token}`,
+      'content-type': 'multipart/form-data; boundary=B',
+    },
+  });
+  upload.write(
+    '--B\r\ncontent-disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n',
+  );
+  upload.write(bytes);
+  return upload.on('error', () => {});
+};
+
+test('an upload of no stated length is refused as soon as it passes 25 MB', async () => {
+  const upload = beginUpload(Buffer.alloc(26 * 1024 * 1024));
+  const [{statusCode}] = await once(upload, 'response');
+  upload.destroy();
+  assert.equal(statusCode, 413);
+});
+
+test('an upload that breaks off leaves no file behind', async () => {
+  const upload = beginUpload(Buffer.alloc(100_000));
+  await until(
+    async () => (await readdir(scratch, {recursive: true})).length === 2,
+  );
+  upload.destroy();
+  await until(async () => (await readdir(scratch)).length === 0);
+});
+
+test("one user's many uploads are bounded, and another's waits for only one of them", async () => {
+  const takeTurns = createTurns();
+  const decoded = [];
+  const upload = userId =>
+    takeTurns(userId, inTurn => inTurn(() => decoded.push(userId)));
+  const outcomes = await Promise.allSettled(
+    [...Array(LIMITS.uploadsAtOnce + 1).fill('dealer'), 'other'].map(upload),
+  );
+  assert.deepEqual(
+    outcomes.flatMap(({reason}) => reason?.body.code ?? []),
+    ['rate_limited'],
+  );
+  assert.equal(decoded.indexOf('other'), 1);
 });
 
 test('when the disk cannot be written nothing half-written stays, and a retry works', async () => {

@@ -1,5 +1,4 @@
 import {LIMITS} from '@dallal/rules/limits';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {refuse} from './refusals.js';
 
@@ -16,10 +15,8 @@ sharp.unblock({
   ],
 });
 sharp.cache(false);
-
-// The largest photo takes hundreds of megabytes and a whole core to decode, and bids come first.
+// One thread, because bids come first.
 sharp.concurrency(1);
-const oneAtATime = pLimit(1);
 
 const within = side => ({
   width: side,
@@ -46,7 +43,7 @@ const render = async file => {
 };
 
 /** Turns an uploaded file into an upright JPEG and its thumbnail, with no metadata. */
-export const convert = async file => {
+export const convert = async (file, inTurn) => {
   const {width, height} = await sharp(file, {limitInputPixels: false})
     .metadata()
     .catch(() => {
@@ -55,5 +52,5 @@ export const convert = async file => {
   if (width * height > LIMITS.photoMegapixels * 1e6) {
     throw refuse('photo_too_large');
   }
-  return oneAtATime(render, file);
+  return inTurn(() => render(file));
 };

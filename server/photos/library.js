@@ -3,6 +3,7 @@ import {rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {thumbnailOf} from '@dallal/rules/photos';
 import {refuse} from '../core/refusal.js';
+import {holdAccount} from '../core/standing.js';
 
 const UNUSED_FOR_MS = 86_400_000;
 const SWEEP_SLICE = 500;
@@ -38,21 +39,30 @@ export const createLibrary = ({settings, db, clock, jobs}) => {
     } while (swept === SWEEP_SLICE);
   };
 
-  jobs.every('23 3 * * *', 'sweep_photos', async () => {
-    for (const {ownerId} of await db.rows(
-      'SELECT DISTINCT owner_id FROM photos',
-    )) {
+  jobs.every('23 3 * * *', 'sweep_photos', async ({after}) => {
+    const owners = await db.rows(
+      `SELECT DISTINCT owner_id FROM photos WHERE $1::uuid IS NULL OR owner_id > $1 ORDER BY 1 LIMIT ${SWEEP_SLICE}`,
+      [after],
+    );
+    for (const {ownerId} of owners) {
       await sweepOwner({ownerId, before: clock.now() - UNUSED_FOR_MS});
+    }
+    // The rest is another job, so that alerts need not wait for the whole sweep.
+    if (owners.length === SWEEP_SLICE) {
+      await jobs.add(db, 'sweep_photos', {after: owners.at(-1).ownerId});
     }
   });
 
   return {
-    async save(ownerId, {full, thumbnail}) {
+    async save(owner, {full, thumbnail}) {
       const url = `/media/${randomUUID()}.jpg`;
-      await db.rows(
-        'INSERT INTO photos (url, owner_id, touched_at) VALUES ($1, $2, $3)',
-        [url, ownerId, new Date(clock.now())],
-      );
+      await db.transaction(async tx => {
+        await holdAccount(tx, owner);
+        await tx.rows(
+          'INSERT INTO photos (url, owner_id, touched_at) VALUES ($1, $2, $3)',
+          [url, owner.id, new Date(clock.now())],
+        );
+      });
       try {
         await writeFile(fileOf(url), full, {flush: true});
         await writeFile(fileOf(thumbnailOf(url)), thumbnail, {flush: true});
@@ -66,8 +76,11 @@ export const createLibrary = ({settings, db, clock, jobs}) => {
 
     /** Refuses `fieldName` unless the user uploaded every one of `urls`, and keeps those from the sweep. */
     async claim(tx, ownerId, urls, fieldName) {
+      // Locked in one order, since two shows can claim the same photos at once.
       const owned = await tx.rows(
-        'UPDATE photos SET touched_at = $3 WHERE url = ANY($2) AND owner_id = $1 RETURNING url',
+        `UPDATE photos SET touched_at = $3 WHERE url IN (
+           SELECT url FROM photos WHERE url = ANY($2) AND owner_id = $1 ORDER BY url FOR NO KEY UPDATE
+         ) RETURNING url`,
         [ownerId, urls, new Date(clock.now())],
       );
       if (owned.length !== new Set(urls).size) {

@@ -1,41 +1,32 @@
-import {mkdir} from 'node:fs/promises';
+import {access, constants, mkdir, mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
 import {LIMITS} from '@dallal/rules/limits';
 import multipart from '@fastify/multipart';
 import serveStatic from '@fastify/static';
 import {z} from 'zod';
 import {convert} from './convert.js';
 import {createLibrary} from './library.js';
-import {refuse} from './refusals.js';
+import {receive} from './receive.js';
+import {createTurns} from './turns.js';
 
-const MOST_BYTES = LIMITS.photoMegabytes * 1024 * 1024;
+// The path of a photo: receive.js, then convert.js when turns.js lets it, then library.js.
 
-/** Streams the upload to a temporary file, which the plugin removes after the reply. */
-const receive = async request => {
-  if (!request.isMultipart()) {
-    throw refuse('photo_missing');
+const readPhoto = async (request, inTurn) => {
+  const folder = await mkdtemp(path.join(tmpdir(), 'dallal-upload-'));
+  const original = path.join(folder, 'original');
+  try {
+    await receive(request, original);
+    return await convert(original, inTurn);
+  } finally {
+    await rm(folder, {recursive: true, maxRetries: 2});
   }
-  if (request.headers['content-length'] > MOST_BYTES + LIMITS.jsonBytes) {
-    throw refuse('photo_too_large');
-  }
-  const {files} = await request.saveRequestFiles().catch(error => {
-    if (error.syscall) {
-      throw error;
-    }
-    throw refuse(
-      error.code === 'FST_REQ_FILE_TOO_LARGE'
-        ? 'photo_too_large'
-        : 'photo_missing',
-    );
-  });
-  if (files[0]?.fieldname !== 'photo') {
-    throw refuse('photo_missing');
-  }
-  return files[0].filepath;
 };
 
 export const addPhotos = core => {
   const {settings, http, quotas} = core;
   const library = createLibrary(core);
+  const takeTurns = createTurns();
   const uploads = quotas.define('uploads', {
     most: LIMITS.uploadsPerDay,
     hours: 24,
@@ -43,9 +34,8 @@ export const addPhotos = core => {
 
   http.register(async scope => {
     await mkdir(settings.mediaDir, {recursive: true});
-    await scope.register(multipart, {
-      limits: {fileSize: MOST_BYTES, files: 1, fields: 8, fieldSize: 1024},
-    });
+    await access(settings.mediaDir, constants.W_OK);
+    await scope.register(multipart);
     await scope.register(serveStatic, {
       root: settings.mediaDir,
       serve: false,
@@ -56,16 +46,20 @@ export const addPhotos = core => {
     scope.post(
       '/photos',
       {
+        config: {multipartBody: z.object({photo: z.file()})},
         schema: {
-          summary:
-            'Upload a JPEG, PNG or WebP as multipart, in the field "photo"',
+          summary: 'Upload a JPEG, PNG or WebP',
           response: {200: z.object({url: z.string()})},
         },
       },
-      async request => {
-        await uploads.spend(request.user.id);
-        const photo = await convert(await receive(request));
-        return {url: await library.save(request.user.id, photo)};
+      request => {
+        const {user} = request;
+        return takeTurns(user.id, async inTurn => {
+          await uploads.spend(user.id);
+          return {
+            url: await library.save(user, await readPhoto(request, inTurn)),
+          };
+        });
       },
     );
 
@@ -77,12 +71,10 @@ export const addPhotos = core => {
         schema: {
           summary: 'A photo, or with .thumb.jpg its thumbnail',
           params: z.object({name: z.string().regex(/^[\w-]+(\.thumb)?\.jpg$/)}),
+          produces: ['image/jpeg'],
         },
       },
-      (request, reply) =>
-        reply
-          .header('x-content-type-options', 'nosniff')
-          .sendFile(request.params.name),
+      (request, reply) => reply.sendFile(request.params.name),
     );
   });
 
