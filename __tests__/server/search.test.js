@@ -142,3 +142,23 @@ test('an empty or overlong search, and a made-up cursor, are refused', async () 
     assert.equal(await outcomeOf(buyer, 'GET', `/search?${query}`), 'invalid');
   }
 });
+
+test('common words are found together whether they meet often, seldom or never', async () => {
+  const seldom = Array.from(
+    {length: 40},
+    (_, n) => `${['Brass lamp', 'Brassy lamps'][n % 2]} ${n}`,
+  );
+  await scheduledShow(server, await server.person('Salem'), titled(...seldom));
+  const sooner = await liveShow(await server.person('Noor'));
+  await server.db.rows(
+    `INSERT INTO items (show_id, position, title, folded_title, photo_urls, start_price)
+     SELECT $1, n, title, title, '{}', 1 FROM generate_series(2, 1100) n, unnest(ARRAY['brass tray', 'clay lamp']) title`,
+    [sooner.id],
+  );
+  assert.deepEqual(
+    (await find('items', 'lamp brass')).sort(),
+    seldom.toSorted(),
+  );
+  assert.deepEqual(await find('items', 'brass clay'), []);
+  assert.equal((await find('items', 'brass tray')).length, 1099);
+});

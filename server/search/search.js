@@ -1,19 +1,16 @@
 import * as field from '@dallal/rules/fields';
-import {cleanLine, foldText} from '@dallal/rules/text';
+import {cleanLine} from '@dallal/rules/text';
 import {z} from 'zod';
 import {Item, ITEM_COLUMNS} from '../core/items.js';
-import {cursorOf, key, PAGE_LIMIT, pageOf, toPage} from '../core/paging.js';
+import {cursorOf, key, pageOf, toPage} from '../core/paging.js';
 import {
-  hasBlocked,
   Seller,
   SELLER_COLUMNS,
   Show,
   SHOW_COLUMNS,
   turnKey,
 } from '../core/shows.js';
-
-/** Words with this many matches are all just common, and are not counted further. */
-const COMMON = 500;
+import {readMatches} from './matches.js';
 
 const FoundItem = Item.extend({
   currency: field.currency,
@@ -36,29 +33,7 @@ const wordKey = z
   .hex()
   .transform(hex => cleanLine(Buffer.from(hex, 'hex').toString()));
 
-const startsWith = prefix =>
-  `w.word >= ${prefix} AND w.word < ${prefix} || chr(1114111)`;
-
-/**
- * Finds what has a word that starts with each word typed. It walks the matches of the rarest
- * one in the index's order, and checks the others on each.
- */
 export const addSearch = ({http, db}) => {
-  const rarestFirst = async (kind, typed) => {
-    const rows = await db.rows(
-      `SELECT prefix FROM (SELECT DISTINCT without_article(word, 3) AS prefix FROM words_of($2) word) typed
-       ORDER BY
-         CASE WHEN count(*) OVER () > 1 THEN
-           (SELECT count(*) FROM (
-              SELECT FROM search_words w WHERE w.kind = $1 AND ${startsWith('prefix')} ORDER BY w.word LIMIT ${COMMON}
-           ) matches)
-         END,
-         length(prefix) DESC`,
-      [kind, foldText(typed)],
-    );
-    return rows.map(({prefix}) => prefix);
-  };
-
   http.get(
     '/search',
     {
@@ -73,35 +48,15 @@ export const addSearch = ({http, db}) => {
       },
     },
     async ({user, query: {q, kind, cursor = []}}) => {
-      const prefixes = await rarestFirst(kind, q);
-      // Later pages keep to the word that the first one walked.
-      const [walked = prefixes[0], word, stage, turn, id] = cursor;
-      const {columns, joins} = KINDS[kind];
-      const rows = await db.rows(
-        `SELECT ${columns}, w.word, w.stage, w.turn FROM (
-           SELECT w.word, w.stage, w.turn, w.id FROM search_words w
-           WHERE w.kind = $2 AND ${startsWith('$3')} AND w.words LIKE ALL ($4)
-             -- Something with two words that match is listed under the first.
-             AND strpos(w.words, ' ' || $3) >= strpos(w.words, ' ' || w.word || ' ')
-             AND NOT ${hasBlocked('w.seller_id')}
-             AND ($5::text IS NULL OR (w.word, w.stage, w.turn, w.id) > ($5, $6, $7, $8))
-           ORDER BY w.word, w.stage, w.turn, w.id ${PAGE_LIMIT}
-         ) w ${joins} ORDER BY w.word, w.stage, w.turn, w.id`,
-        [
-          user.id,
-          kind,
-          walked,
-          prefixes
-            .filter(prefix => prefix !== walked)
-            .map(prefix => `% ${prefix}%`),
-          word,
-          stage,
-          turn,
-          id,
-        ],
-      );
+      const {leading, rows} = await readMatches(db, {
+        userId: user.id,
+        kind,
+        typed: q,
+        cursor,
+        shape: KINDS[kind],
+      });
       return toPage(rows, row => [
-        toWordKey(walked),
+        toWordKey(leading),
         toWordKey(row.word),
         row.stage,
         row.turn,

@@ -1,8 +1,7 @@
 -- Up Migration
 
 -- A row for each word of each thing that can be found. Its key holds the results of a word in the
--- order they are shown, so a page costs the same however many match. A GIN index would have to
--- read and sort every match.
+-- order they are shown, so a page costs the same however many match.
 CREATE TABLE search_words (
   kind text NOT NULL,
   word text COLLATE "C" NOT NULL,
@@ -15,6 +14,15 @@ CREATE TABLE search_words (
   PRIMARY KEY (kind, word, stage, turn, id)
 );
 CREATE INDEX ON search_words (id);
+
+-- Each two words of a text, by their first three letters. Shorter words take no part.
+CREATE FUNCTION word_pairs(words text) RETURNS text[] LANGUAGE sql IMMUTABLE AS $$
+  WITH stems AS (SELECT DISTINCT left(word, 3) COLLATE "C" AS stem FROM string_to_table(words, ' ') word WHERE length(word) >= 3)
+  SELECT array_agg(one.stem || other.stem) FROM stems one JOIN stems other ON one.stem < other.stem
+$$;
+-- Finds the few things in which two common words meet. It holds each thing once, by the row of its first word.
+CREATE INDEX ON search_words USING gin (word_pairs(words)) WITH (gin_pending_list_limit = 256)
+  WHERE word = split_part(words, ' ', 2);
 
 CREATE VIEW searchable (kind, id, seller_id, stage, turn, folded) AS
   SELECT 'shows', id, seller_id, stage, turn, folded_title FROM shows WHERE stage <= 1
