@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
-import {mkdtemp, rm} from 'node:fs/promises';
+import {execFile} from 'node:child_process';
+import {mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, test} from 'node:test';
+import {promisify} from 'node:util';
 import {LIMITS} from '@dallal/rules/limits';
 import {createClient, photoForm, signIn} from '../../dev/client.js';
 import {createThrowawayDatabase} from '../../dev/database.js';
@@ -118,6 +120,31 @@ test('plain HTTP and a stock socket run an auction, and only the two sides of th
     await loser.get(`/shows/${show.id}`),
   ]);
   assert.doesNotMatch(seenByLoser, /\+965/);
+});
+
+test("the API page's example signs in, bids and wins", async () => {
+  const seller = await arrive(first, 'Dealer');
+  const {
+    id: showId,
+    items: [{id: itemId}],
+  } = await liveShow(seller);
+  await seller.ask('show:join', {showId});
+  await seller.ask('lot:open', {itemId, timerSec: null});
+  const docs = new URL('../../docs/', import.meta.url);
+  const [, example] = /```js\n([^]*?)```/.exec(
+    await readFile(new URL('api.md', docs), 'utf8'),
+  );
+  const reader = 'reader@example.com';
+  const run = promisify(execFile)(
+    process.execPath,
+    ['--input-type=module', '--eval', example, 'bid.mjs', first.url, reader],
+    {cwd: docs, timeout: 60_000},
+  );
+  run.child.stdin.write(`${await until(() => smtp.inbox.codeFor(reader))}\n`);
+  await seller.hear('lot:state', ({bidCount}) => bidCount === 1);
+  await seller.ask('lot:close', {itemId});
+  run.child.stdin.end();
+  assert.match((await run).stdout, /sold 100\.000 KWD/);
 });
 
 test('requests past the size limits are refused, with the heap capped at 128 MB', async () => {
