@@ -116,7 +116,11 @@ module.exports = [
   },
   forbid(['index.js', 'App.js', `{${APP_FOLDERS}}/**`], ...app),
   forbid(['components/Navigation/**'], ...screen),
-  forbid(['components/Kit/**', 'hooks/**'], ...screen, otherParts()),
+  forbid(
+    ['components/{Kit,Profile,Report}/**', 'hooks/**'],
+    ...screen,
+    otherParts(),
+  ),
   ...APP_PARTS.map(part =>
     forbid([`components/${part}/**`], ...screen, otherParts(part)),
   ),
