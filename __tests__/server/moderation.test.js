@@ -106,6 +106,18 @@ test('a suspension holds at once on every process, says why, and voids the open 
   );
 });
 
+test('a suspension over a message removes it too, and an operator cannot suspend themselves', async () => {
+  const {cast, messageId} = await stageEvening(server, operator);
+  await act('suspend', 'message', messageId, 'Abuse');
+  await cast.stranger.hear('chat:removed', ({messageIds}) =>
+    messageIds.includes(messageId),
+  );
+  await assert.rejects(
+    act('suspend', 'user', operator.id, 'Slip'),
+    /not_yourself/,
+  );
+});
+
 test('deleting the account and signing up again does not lift a suspension, and an operator can', async () => {
   const user = await server.person('Evader');
   await act('suspend', 'user', user.id, 'Fraud');

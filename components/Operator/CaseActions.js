@@ -17,13 +17,9 @@ const CaseActions = ({target}) => {
   const name = useFormat().name(subject);
   const takeDown = TAKE_DOWN[targetType];
 
-  // Suspending closes the report, which must not leave the message standing.
   const suspend = async reason => {
     if (await act('suspend', reason)) {
       setSuspending(false);
-      if (targetType === 'message') {
-        await act(takeDown);
-      }
     }
   };
 

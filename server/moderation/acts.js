@@ -49,8 +49,9 @@ export const addActs = (
     }
   };
 
-  // These two are safe to repeat, so a failure before the record leaves the report open for another try.
-  const onContent = {remove_message: room.removeMessage, stop_show: shows.stop};
+  // Safe to repeat, so a failure before the record leaves the report open for another try.
+  // A suspension closes the report too, which must not leave what was reported standing.
+  const takeDown = {message: room.removeMessage, show: shows.stop};
   const onAccount = createSuspensions(accounts);
 
   http.post(
@@ -67,13 +68,18 @@ export const addActs = (
         throw refuse('act_does_not_fit');
       }
       const {subjectId} = await readTarget(db, body);
+      if (body.action === 'suspend' && subjectId === user.id) {
+        throw refuse('not_yourself');
+      }
       const act = {
         ...body,
         subjectId,
         operatorId: user.id,
         at: new Date(clock.now()),
       };
-      await onContent[act.action]?.(act.targetId);
+      if (act.action in TARGET_OF || act.action === 'suspend') {
+        await takeDown[act.targetType]?.(act.targetId);
+      }
       await db.transaction(async tx => {
         await onAccount[act.action]?.(tx, act);
         await record(tx, act);

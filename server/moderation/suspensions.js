@@ -6,7 +6,7 @@ const SAME_PERSON =
 
 /** A suspension is of whoever holds an identifier, so it also reaches an account that they made since. */
 export const createSuspensions = accounts => ({
-  async suspend(tx, {operatorId, subjectId, reason, at}) {
+  async suspend(tx, {subjectId, reason, at}) {
     // The lock comes first, so that the update sees an account made while it waited.
     await tx.rows(
       `SELECT FROM users WHERE ${SAME_PERSON} ORDER BY id FOR NO KEY UPDATE`,
@@ -20,9 +20,6 @@ export const createSuspensions = accounts => ({
     );
     if (!current) {
       throw refuse('account_deleted');
-    }
-    if (current.id === operatorId) {
-      throw refuse('not_yourself');
     }
     const key = [current.identifierHash, current.id];
     await tx.rows(
