@@ -36,6 +36,7 @@ test('Low custom bid', async () => {
   await amal.bid(100);
   const phone = await inRoom(badr, showId);
   await typeBid(phone, '102');
+  await phone.button('Place bid').click();
   await expect(phone.role('alert')).toContainText('105.000');
   await assertLead(amal, '100.000');
 });

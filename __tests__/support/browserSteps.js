@@ -44,7 +44,6 @@ export const quickBid = (phone, step) =>
 export const typeBid = async (phone, amount) => {
   await phone.button('Custom').click();
   await phone.field('Your bid').fill(amount);
-  await phone.button('Place bid').click();
 };
 
 export const expectPrice = (phone, price) =>

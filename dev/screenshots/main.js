@@ -9,7 +9,7 @@ import {tour} from './tour.js';
 import {buildWorld} from './world.js';
 
 const OUT = path.join(import.meta.dirname, '../../screenshots');
-const ACROSS = 7;
+const ACROSS = 8;
 const PER_SHEET = ACROSS * 2;
 
 const {values: options} = parseArgs({
@@ -37,29 +37,36 @@ const writeContactSheets = async (folder, shots) => {
   }
 };
 
-const shoot = async language => {
+/** The zone in which it is now about eight in the evening. Its sign is the reverse of the offset's. */
+const eveningZone = () => {
+  const hoursBehind = ((new Date().getUTCHours() + 16) % 24) - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+};
+
+const shoot = async (language, theme) => {
+  const folder = path.join(OUT, `${language}-${theme}`);
+  const choices = {
+    theme,
+    size: options.size,
+    textScale: Number(options['text-scale']),
+    timeZone: eveningZone(),
+    pixelRatio: 2,
+  };
+  const shots = [];
+  await rm(folder, {recursive: true, force: true});
   const app = await startApp();
   try {
     const world = await buildWorld(app, {language, extreme: options.extreme});
-    for (const theme of options.theme) {
-      const folder = path.join(OUT, `${language}-${theme}`);
-      const choices = {
-        theme,
-        size: options.size,
-        textScale: Number(options['text-scale']),
-        pixelRatio: 2,
-      };
-      const shots = [];
-      await rm(folder, {recursive: true, force: true});
-      await tour(world, choices, async (name, phone) =>
-        shots.push(await phone.screenshot(path.join(folder, `${name}.png`))),
-      );
-      await writeContactSheets(folder, shots);
-      console.log(`${shots.length} screenshots in ${folder}`);
-    }
+    await tour(world, choices, async (name, phone) =>
+      shots.push(await phone.screenshot(path.join(folder, `${name}.png`))),
+    );
   } finally {
     await app.stop();
   }
+  await writeContactSheets(folder, shots);
+  console.log(`${shots.length} screenshots in ${folder}`);
 };
 
-await Promise.all(options.language.map(shoot));
+for (const theme of options.theme) {
+  await Promise.all(options.language.map(language => shoot(language, theme)));
+}

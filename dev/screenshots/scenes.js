@@ -4,9 +4,38 @@ import {links} from '@dallal/rules/links';
 /**
  * Every screen and main sheet, as walks through the app. `scene(name)` marks what is on screen,
  * `tap(key)` presses the control named by that string, and `visit(key, name)` does both and
- * comes back. A walk is taken `as` a person of world.js.
+ * comes back. A walk is taken `as` a person of world.js. The rooms come first, while
+ * their lot is still open.
  */
 export const WALKS = [
+  {
+    as: 'buyer',
+    link: ({live}) => links.room(live.id),
+    async walk({phone, scene, visit}) {
+      await phone.role('timer').waitFor();
+      await scene('room');
+      await visit('room.bid.custom', 'custom-bid');
+      await visit('room.rail.lots', 'room-lots');
+      await visit('room.rail.maximum', 'secret-maximum');
+      await visit('room.rail.budget', 'budget');
+      await phone.goOffline();
+      await scene('room-offline');
+    },
+  },
+  {
+    as: 'seller',
+    link: ({live}) => links.room(live.id),
+    async walk({phone, scene, tap, visit, named}) {
+      await phone
+        .role('button', named('room.host.close'), {disabled: false})
+        .waitFor();
+      await scene('host-room');
+      await visit('room.rail.lots', 'host-queue');
+      await visit('room.rail.bids', 'host-bids');
+      await tap('room.end.action');
+      await scene('end-show');
+    },
+  },
   {
     async walk({phone, scene, tap, field}, {app}) {
       const email = `noor${randomInt(10_000)}@example.com`;
@@ -54,32 +83,6 @@ export const WALKS = [
       await tap('shell.tabs.Account');
       await visit('me.rows.Reminders.title', 'reminders');
       await visit('me.rows.Following.title', 'following');
-    },
-  },
-  {
-    as: 'buyer',
-    link: ({live}) => links.room(live.id),
-    async walk({phone, scene, visit}) {
-      await phone.role('timer').waitFor();
-      await scene('room');
-      await visit('room.bid.custom', 'custom-bid');
-      await visit('room.rail.lots', 'room-lots');
-      await visit('room.rail.maximum', 'secret-maximum');
-      await visit('room.rail.budget', 'budget');
-      await phone.goOffline();
-      await scene('room-offline');
-    },
-  },
-  {
-    as: 'seller',
-    link: ({live}) => links.room(live.id),
-    async walk({phone, scene, tap, visit}) {
-      await phone.role('timer').waitFor();
-      await scene('host-room');
-      await visit('room.rail.lots', 'host-queue');
-      await visit('room.rail.bids', 'host-bids');
-      await tap('room.end.action');
-      await scene('end-show');
     },
   },
   {

@@ -8,12 +8,24 @@ const WORDS = {
     names: ['Faisal Watches', 'Noor', 'Daniel', 'Huda'],
     praise: 'Exactly as shown, and ready the next morning.',
     complaint: 'The dial does not look original.',
+    titles: [
+      'Thursday night watches',
+      'Gold watches of the seventies',
+      'Chronographs only',
+      'Weekend collectors’ sale',
+    ],
     search: 'watches',
   },
   ar: {
     names: ['ساعات فيصل', 'نورة', 'بو خالد', 'هدى'],
     praise: 'مطابقة للوصف، واستلمتها في اليوم التالي.',
     complaint: 'الميناء لا يبدو أصليًا.',
+    titles: [
+      'سهرة الساعات النادرة',
+      'الساعات الذهبية من السبعينات',
+      'ليلة الكرونوغراف',
+      'مزاد نهاية الأسبوع',
+    ],
     search: 'الساعات',
   },
 };
@@ -37,24 +49,25 @@ export const buildWorld = async (app, {language, extreme}) => {
   );
 
   const plan = watchShow(language);
-  const stock = more =>
+  const lots = plan.lots.map(lot => ({
+    ...lot,
+    title: fit(lot.title, LIMITS.title),
+  }));
+  const stock = (turn, more) =>
     stockShow(seller, {
       ...plan,
-      title: fit(plan.title, LIMITS.title),
-      lots: plan.lots.map(lot => ({
-        ...lot,
-        title: fit(lot.title, LIMITS.title),
-      })),
+      title: fit(words.titles[turn], LIMITS.title),
+      lots: [...lots.slice(turn), ...lots.slice(0, turn)],
       ...more,
     });
-  const goLive = async () => {
-    const show = await stock();
+  const goLive = async turn => {
+    const show = await stock(turn);
     await seller.post(`/shows/${show.id}/start`);
     const [host, ...guests] = await Promise.all(
       [seller, buyer, rival].map(user => enter(app, user, show)),
     );
     const bidOn = async ({id: itemId, startPrice}, [first, second]) => {
-      await host.does('lot:open', {itemId, timerSec: null});
+      await host.does('lot:open', {itemId, timerSec: LIMITS.timerMax});
       await first.does('bid:place', {itemId, amount: startPrice});
       await second.does('bid:place', {
         itemId,
@@ -64,7 +77,7 @@ export const buildWorld = async (app, {language, extreme}) => {
     return {...show, host, guests, bidOn};
   };
 
-  const past = await goLive();
+  const past = await goLive(3);
   for (const [index, item] of past.items.slice(0, 3).entries()) {
     await past.bidOn(item, index < 2 ? past.guests.toReversed() : past.guests);
     await past.host.does('lot:close', {itemId: item.id});
@@ -89,14 +102,17 @@ export const buildWorld = async (app, {language, extreme}) => {
     await enter(app, rival, show);
   }
 
-  const draft = await stock();
-  const upcoming = await stock({inHours: 3});
+  const draft = await stock(2);
+  const upcoming = await stock(1, {inHours: 23});
   if (extreme) {
     for (const {items} of [draft, upcoming]) {
-      await seller.patch(`/items/${items[0].id}`, {startPrice: HIGHEST_PRICE});
+      await seller.patch(`/items/${items[0].id}`, {
+        startPrice: HIGHEST_PRICE,
+        reservePrice: HIGHEST_PRICE,
+      });
     }
   }
-  const live = await goLive();
+  const live = await goLive(0);
   await live.bidOn(live.items[0], live.guests);
   const talkers = BIDDERS.filter(({locale}) => locale === language);
   for (const round of [0, 1]) {
