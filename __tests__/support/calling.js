@@ -24,12 +24,20 @@ const RESTLESS = [
   'quotas',
   'sign_in_codes',
   'presence',
+  'auctioneers',
   'socket_io_attachments',
   'held_alerts',
   'called_lots',
 ];
 
-/** Gives a function that reads a digest of each table's rows. A refused bid goes on record, and is no change. */
+const STEADY_PART = {
+  // A refused bid goes on record, and is no change.
+  bids: '(SELECT * FROM bids WHERE accepted)',
+  shows:
+    "(SELECT to_jsonb(shows) - 'viewer_count' - 'host_left_at' FROM shows)",
+};
+
+/** Gives a function that reads a digest of each table's rows. */
 export const watchData = async db => {
   const tables = await db.rows(
     "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL($1)",
@@ -37,7 +45,7 @@ export const watchData = async db => {
   );
   const digests = tables.map(
     ({name}) =>
-      `(SELECT sum(hashtext((to_jsonb(t) - 'viewer_count' - 'host_left_at' - 'host_seen_at')::text)) FROM ${name} t ${name === 'bids' ? 'WHERE accepted' : ''}) AS ${name}`,
+      `(SELECT sum(hashtext(t::text)) FROM ${STEADY_PART[name] ?? name} t) AS ${name}`,
   );
-  return () => db.row(`SELECT ${digests.join(', ')}`);
+  return () => db.row({name: 'digests', text: `SELECT ${digests.join(', ')}`});
 };

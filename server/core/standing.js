@@ -32,5 +32,5 @@ const accountLock = strength => async (tx, user) => {
  */
 export const holdAccount = accountLock('KEY SHARE');
 
-/** The same, and a suspension and the caller's other such requests wait too. */
+/** As holdAccount, and also makes a suspension, and the caller's other requests that lock it, wait. */
 export const lockAccount = accountLock('NO KEY UPDATE');

@@ -10,7 +10,7 @@ export const addSettling = ({http, db, clock}, {alerts, auction, announce}) => {
       {schema: {summary, params: byId, response: {200: Done}}},
       ({user, params}) =>
         db.transaction(async tx => {
-          // Accounts are locked before shows, or this could deadlock with the buyer's deletion.
+          // Accounts are locked before shows, or this could deadlock with a request of the buyer's.
           await tx.rows(
             'SELECT FROM users WHERE id = (SELECT winner_id FROM items WHERE id = $1) FOR NO KEY UPDATE',
             [params.id],
