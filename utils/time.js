@@ -15,7 +15,6 @@ const NEAR_DAYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
 export const timeFormats = ({t, language, now}) => {
   const local = time => moment(time).locale(language);
   const clock = time => local(time).format('h:mm\u00A0A');
-  const relative = time => local(time).from(now());
   const day = time => {
     const near =
       NEAR_DAYS[
@@ -42,7 +41,6 @@ export const timeFormats = ({t, language, now}) => {
 
   return {
     clock,
-    relative,
     day,
     when,
     showTime,

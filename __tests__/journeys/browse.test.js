@@ -264,6 +264,23 @@ test('a maximum can be withdrawn', async () => {
   assert.equal((await stored()).items[0].myMaximum, null);
 });
 
+test('a maximum that reaches the server late is not kept', async () => {
+  const {phone, stored} = await visitShow('Khaled');
+  await phone.button(/Watch 1/).click();
+  await phone.button('Set a secret maximum').click();
+  await phone.field('Your maximum').fill('180');
+  await phone.button('Save maximum').click();
+  await phone.button('Change your maximum').click();
+  await phone.field('Your maximum').fill('900');
+
+  await app.advance(10_000);
+  await phone.button('Save maximum').click();
+
+  await expect(phone.text(/didn't arrive in time/)).toBeVisible();
+  await expect(phone.field('Your maximum')).toHaveValue('900');
+  assert.equal((await stored()).items[0].myMaximum, '180.000');
+});
+
 test('a show of 500 lots draws only those near the screen', async () => {
   const items = Array.from({length: LIMITS.items}, () => ({}));
   const {phone} = await visitShow('Adel', {items});

@@ -54,7 +54,7 @@ const CeilingForm = ({
       <Content>
         {children}
         <AmountField
-          selectTextOnFocus
+          selectTextOnFocus={Boolean(current)}
           control={control}
           name="amount"
           currency={currency}

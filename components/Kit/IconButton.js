@@ -6,7 +6,6 @@ import Icon from './Icon';
 const LOOKS = {
   plain: (theme, tone = 'text') => ({fill: 'transparent', ink: tone}),
   tinted: (theme, tone = 'brand') => ({fill: theme.tint(tone), ink: tone}),
-  filled: (theme, tone = 'brand') => ({fill: theme.tone(tone), ink: 'onFill'}),
   glass: (theme, tone = 'white') => ({fill: theme.colors.glass, ink: tone}),
 };
 

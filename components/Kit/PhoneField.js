@@ -14,10 +14,10 @@ import Input from './Input';
 import Select from './Select';
 import Stack from './Stack';
 
-const PhoneField = ({defaultCountry = 'KW', ...props}) => {
+const PhoneField = props => {
   const {t} = useTranslation();
   const {field, frame, input} = useField(props);
-  const [draft, setDraft] = useState({country: defaultCountry, typed: ''});
+  const [draft, setDraft] = useState({country: COUNTRIES[0], typed: ''});
   // The form's value wins when something else, such as a reset, has changed it.
   const {country, typed} =
     joinPhone(draft) === input.value

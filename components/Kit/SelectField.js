@@ -3,7 +3,7 @@ import useField from '../../hooks/useField';
 import Field from './Field';
 import Select from './Select';
 
-const SelectField = ({options, searchable, disabled, ...props}) => {
+const SelectField = ({options, disabled, ...props}) => {
   const {t} = useTranslation();
   const {field, frame} = useField(props);
   const chosen = options.find(option => option.value === field.value);
@@ -14,7 +14,6 @@ const SelectField = ({options, searchable, disabled, ...props}) => {
         shown={chosen?.label ?? t('kit.choose')}
         invalid={Boolean(frame.error)}
         options={options}
-        searchable={searchable}
         disabled={disabled}
         value={field.value}
         onChange={field.onChange}

@@ -1,3 +1,4 @@
+import {expiring} from '../expiry';
 import {api, pagedQuery} from './base';
 import {showsApi} from './shows';
 
@@ -8,8 +9,11 @@ const switchAt = urlOf => arg => ({
 
 const overSocket =
   (event, payloadOf) =>
-  async (arg, {extra}) => {
-    const answer = await extra.connection.request(event, payloadOf(arg));
+  async (arg, {extra: {connection}}) => {
+    const answer = await connection.request(
+      event,
+      expiring(payloadOf(arg), connection),
+    );
     return answer.ok ? {data: answer} : {error: answer};
   };
 
