@@ -1,4 +1,5 @@
 // The real server with its stand-ins and the preview. main.js restarts this on each change.
+import {setTimeout as pause} from 'node:timers/promises';
 import {watchPreview} from './preview/bundle.js';
 import {addNews} from './preview/news.js';
 import {addPreview} from './preview/routes.js';
@@ -6,6 +7,7 @@ import {runSample} from './sample/sample.js';
 import {buildWithStandIns} from './server.js';
 
 const CODES_SHOWN = 3;
+const STOP_WITHIN_MS = 1000;
 
 const server = await buildWithStandIns(process.env, {
   onCode: ({to, code}) => {
@@ -26,8 +28,16 @@ await watchPreview(build => {
 });
 
 const url = await server.start();
+const stop = () =>
+  Promise.race([server.stop(), pause(STOP_WITHIN_MS)]).finally(() =>
+    process.exit(),
+  );
 for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) {
-  process.once(event, () => server.stop().finally(() => process.exit()));
+  process.once(event, stop);
+}
+// main.js may have gone while this was starting.
+if (!process.connected) {
+  await stop();
 }
 
 if (process.argv.includes('--sample')) {

@@ -6,13 +6,17 @@ import {createHost} from './host.js';
 
 const TURN_MS = 1500;
 
-const keepTakingTurns = takeTurn =>
-  takeTurn()
-    .catch(error => console.error(`Sample: ${error.message}`))
-    .finally(() => setTimeout(keepTakingTurns, TURN_MS, takeTurn));
-
 /** Scripted sellers and bidders, who use the public API. They carry on from whatever an earlier run left. */
 export const runSample = async server => {
+  const keepTakingTurns = takeTurn =>
+    takeTurn()
+      .catch(
+        error =>
+          server.http.server.listening &&
+          console.error(`Sample: ${error.message}`),
+      )
+      .finally(() => setTimeout(keepTakingTurns, TURN_MS, takeTurn));
+
   // Sessions are begun directly, since a restart on each change would soon use up the hour's codes.
   const sessions = createSessions({...server, jobs: {every() {}}});
   const enrol = async ({name, locale}, index) => {
