@@ -159,19 +159,20 @@ test('saving waits for up to 8 photos, which can be moved and removed meanwhile'
   );
 });
 
-test('an item discarded while its photos go up is never saved', async () => {
+test('an item discarded while its photos go up is never saved, and its upload stops', async () => {
   const {phone, stored} = await startItem();
   const release = await holdUploads(phone);
   await phone.button('Camera').click();
   await expect(phone.button('Photo 1, uploading')).toBeVisible();
   await phone.button('Save item').click();
   await phone.button('Back').click();
+  const stopped = phone.page.waitForEvent('requestfailed', request =>
+    request.url().endsWith('/photos'),
+  );
   await phone.button('Discard').click();
-  await expect(phone.page.getByLabel('Start price')).toHaveCount(0);
+  await stopped;
 
-  const uploaded = phone.page.waitForResponse('**/photos');
   release();
-  await uploaded;
   await phone.tab('Details').click();
   await expect(phone.field('Quick bid 1')).toBeVisible();
   assert.deepEqual(await stored(), []);

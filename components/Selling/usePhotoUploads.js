@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {v4 as uuid} from 'uuid';
 import {useUploadPhotoMutation} from '../../store/api/selling';
@@ -15,12 +15,19 @@ const usePhotoUploads = ({control, getValues}, name, limit) => {
   const [uploadPhoto] = useUploadPhotoMutation();
   const [transfers, setTransfers] = useState({});
   const queue = useRef(Promise.resolve());
+  const underWay = useRef(null);
   const mounted = useMounted();
+  useEffect(() => () => underWay.current?.request.abort(), []);
 
   const listOf = value => [value ?? []].flat();
   const current = () => listOf(getValues(name));
-  const write = keys =>
+  const write = keys => {
     field.onChange(limit > 1 ? keys : (keys.at(-1) ?? null));
+    // A photo that was removed or replaced must not hold up the others.
+    if (underWay.current && !current().includes(underWay.current.key)) {
+      underWay.current.request.abort();
+    }
+  };
   const note = (key, transfer) =>
     setTransfers(others => ({...others, [key]: transfer}));
 
@@ -32,7 +39,9 @@ const usePhotoUploads = ({control, getValues}, name, limit) => {
       if (!mounted.current || !current().includes(key)) {
         return;
       }
-      const {data, error} = await uploadPhoto({part, onProgress});
+      underWay.current = {key, request: uploadPhoto({part, onProgress})};
+      const {data, error} = await underWay.current.request;
+      underWay.current = null;
       if (error) {
         note(key, {uri, part, error});
         return;
