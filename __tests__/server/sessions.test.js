@@ -8,6 +8,7 @@ const DAY_MS = 86_400_000;
 const server = await startServer();
 const other = await startServer({
   environment: {DATABASE_URL: server.settings.databaseUrl},
+  clock: server.clock,
 });
 after(() => other.stop().then(server.stop));
 
