@@ -158,8 +158,12 @@ test('a skipped lot runs again, and a sold one is copied once, in a later show o
   );
 });
 
-test('the export opens a link that gives the results with no sign-in', async () => {
-  const {phone, lastOpened} = await afterTheShow();
+test("one lot settles all of its buyer's, and the export's link gives the results with no sign-in", async () => {
+  const {phone, press, lastOpened} = await afterTheShow();
+  await press('Omega', 'Mark completed');
+  await phone.button('Yes, all 2 of their lots').click();
+  await expect(phone.text('2 of 2 completed')).toBeVisible();
+
   await phone.button('Export CSV').click();
   await lastOpened.toContain(phone.line.url);
 

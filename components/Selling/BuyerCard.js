@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LineTitle} from '../../assets/css/Results.styles';
 import Badge from '../Kit/Badge';
@@ -9,11 +9,11 @@ import Price from '../Kit/Price';
 import Stack from '../Kit/Stack';
 import Text from '../Kit/Text';
 import BuyerContact from './BuyerContact';
-import useSaleActions from './useSaleActions';
+import CompleteSheet from './CompleteSheet';
 
 const BuyerCard = ({show, row: {buyer, items, total}}) => {
   const {t} = useTranslation();
-  const {complete, busy} = useSaleActions();
+  const [completing, setCompleting] = useState(null);
   const unsettled = items.filter(item => !item.completedAt);
 
   return (
@@ -74,8 +74,15 @@ const BuyerCard = ({show, row: {buyer, items, total}}) => {
               ? 'selling.results.completeAll'
               : 'selling.results.complete',
           )}
-          loading={busy}
-          onPress={() => complete(unsettled, buyer)}
+          onPress={() => setCompleting(unsettled)}
+        />
+      )}
+      {completing && (
+        <CompleteSheet
+          show={show}
+          buyer={buyer}
+          items={completing}
+          onClose={() => setCompleting(null)}
         />
       )}
     </Card>

@@ -1,5 +1,4 @@
 import {LIMITS} from '@dallal/rules/limits';
-import {isFrozen} from '@dallal/rules/shows';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,11 +10,11 @@ import {
   itemsContent,
 } from '../../assets/css/ShowEditor.styles';
 import usePullToRefresh from '../../hooks/usePullToRefresh';
-import useToast from '../../hooks/useToast';
-import {useReorderItemsMutation} from '../../store/api/selling';
-import {moved} from '../../utils/order';
+import useQueue from '../../hooks/useQueue';
+import {findItems} from '../../utils/findItems';
 import Button from '../Kit/Button';
 import EmptyState from '../Kit/EmptyState';
+import ItemFinder from '../Kit/ItemFinder';
 import ItemCard from './ItemCard';
 import ItemOptions from './ItemOptions';
 
@@ -23,16 +22,13 @@ const ItemList = ({show, editable, onRefresh}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const theme = useTheme();
-  const toast = useToast();
   const refreshControl = usePullToRefresh(onRefresh);
-  const [reorder] = useReorderItemsMutation();
+  const [sought, setSought] = useState('');
   const [arranging, setArranging] = useState(false);
   const [chosen, setChosen] = useState(null);
   const {id: showId, items} = show;
-  const queue = useMemo(
-    () => items.filter(item => !isFrozen(item)).map(item => item.id),
-    [items],
-  );
+  const {queue, shift} = useQueue(show);
+  const found = useMemo(() => findItems(items, sought), [items, sought]);
   const arrangeable = queue.length > 1;
 
   const openEditor = useCallback(
@@ -42,15 +38,6 @@ const ItemList = ({show, editable, onRefresh}) => {
   const openOptions = useCallback(
     item => setChosen({item, sheet: 'options'}),
     [],
-  );
-  const shift = useCallback(
-    (item, step) => {
-      const from = queue.indexOf(item.id);
-      reorder({showId, itemIds: moved(queue, from, from + step)})
-        .unwrap()
-        .catch(toast.refusal);
-    },
-    [queue, reorder, showId, toast],
   );
   const add = editable && {
     icon: 'add',
@@ -74,13 +61,17 @@ const ItemList = ({show, editable, onRefresh}) => {
               label={t(
                 arranging ? 'selling.items.arranged' : 'selling.items.arrange',
               )}
-              onPress={() => setArranging(!arranging)}
+              onPress={() => {
+                setSought('');
+                setArranging(!arranging);
+              }}
             />
           )}
         </Toolbar>
       )}
       <FlatList
-        data={items}
+        data={found}
+        keyboardShouldPersistTaps="handled"
         windowSize={7}
         maxToRenderPerBatch={4}
         contentContainerStyle={itemsContent(theme)}
@@ -97,13 +88,26 @@ const ItemList = ({show, editable, onRefresh}) => {
             onShift={arranging ? shift : undefined}
           />
         )}
+        ListHeaderComponent={
+          arranging ? null : (
+            <ItemFinder
+              total={items.length}
+              value={sought}
+              onChange={setSought}
+            />
+          )
+        }
         ListEmptyComponent={
-          <EmptyState
-            icon="pricetags-outline"
-            title={t('selling.items.none')}
-            message={editable && t('selling.items.noneHint')}
-            action={add}
-          />
+          items.length > 0 ? (
+            <EmptyState icon="search" title={t('selling.find.none')} />
+          ) : (
+            <EmptyState
+              icon="pricetags-outline"
+              title={t('selling.items.none')}
+              message={editable && t('selling.items.noneHint')}
+              action={add}
+            />
+          )
         }
       />
       <ItemOptions

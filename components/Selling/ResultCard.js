@@ -6,26 +6,28 @@ import ActionSheet from '../Kit/ActionSheet';
 import Card from '../Kit/Card';
 import Stack from '../Kit/Stack';
 import BuyerContact from './BuyerContact';
+import CompleteSheet from './CompleteSheet';
 import OfferState from './OfferState';
 import Outcome from './Outcome';
 import PhotoRow from './PhotoRow';
 import RelistSheet from './RelistSheet';
+import {isSold, isUnsettled} from './sales';
 import useSaleActions from './useSaleActions';
 
 const ResultCard = ({show, row: result}) => {
   const {t} = useTranslation();
   const sale = useSaleActions();
-  const [choosing, setChoosing] = useState(false);
-  const [relisting, setRelisting] = useState(null);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
   const {title, winner, offer} = result;
-  const sold = result.status === 'sold' && !result.fellThrough;
-  const unsettled = sold && !result.completedAt;
+  const sold = isSold(result);
+  const unsettled = isUnsettled(result);
 
   const nextSteps = [
     unsettled && {
       label: t('selling.results.complete'),
       icon: 'checkmark-done',
-      onPress: () => sale.complete([result], winner),
+      onPress: () => setSheet('complete'),
     },
     result.canOffer && {
       label: t('selling.results.offer'),
@@ -36,7 +38,7 @@ const ResultCard = ({show, row: result}) => {
       label: t('selling.results.runAgain'),
       icon: 'repeat',
       variant: 'secondary',
-      onPress: () => setRelisting('rerun'),
+      onPress: () => setSheet('rerun'),
     },
   ].filter(Boolean);
 
@@ -46,7 +48,7 @@ const ResultCard = ({show, row: result}) => {
         photoUrl={result.photoUrls[0]}
         number={result.position}
         title={title}
-        onOptions={() => setChoosing(true)}>
+        onOptions={() => setSheet('options')}>
         <Outcome result={result} sold={sold} />
       </PhotoRow>
       {(sold || offer || nextSteps.length > 0) && (
@@ -70,14 +72,14 @@ const ResultCard = ({show, row: result}) => {
         </Settlement>
       )}
       <ActionSheet
-        visible={choosing}
+        visible={sheet === 'options'}
         title={title}
-        onClose={() => setChoosing(false)}
+        onClose={closeSheet}
         actions={[
           {
             label: t('selling.items.copy'),
             icon: 'copy-outline',
-            onPress: () => setRelisting('copy'),
+            onPress: () => setSheet('copy'),
           },
           unsettled && {
             label: t('selling.results.fallThrough'),
@@ -88,12 +90,20 @@ const ResultCard = ({show, row: result}) => {
           },
         ]}
       />
-      {relisting && (
+      {sheet === 'complete' && (
+        <CompleteSheet
+          show={show}
+          buyer={winner}
+          items={[result]}
+          onClose={closeSheet}
+        />
+      )}
+      {(sheet === 'copy' || sheet === 'rerun') && (
         <RelistSheet
-          kind={relisting}
+          kind={sheet}
           show={show}
           item={result}
-          onClose={() => setRelisting(null)}
+          onClose={closeSheet}
         />
       )}
     </Card>

@@ -3,19 +3,17 @@ import {useTranslation} from 'react-i18next';
 import useConfirm from '../../hooks/useConfirm';
 import useFormat from '../../hooks/useFormat';
 import {
-  useCompleteSaleMutation,
   useDropSaleMutation,
   useOfferSecondChanceMutation,
 } from '../../store/api/selling';
 import useAttempt from './useAttempt';
 
-/** The acts that settle a sale. None can be undone, so each asks first. */
+/** The acts that rescue a sale. Neither can be undone, so each asks first. */
 const useSaleActions = () => {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const format = useFormat();
   const {attempt, running} = useAttempt();
-  const [completeSale] = useCompleteSaleMutation();
   const [dropSale] = useDropSaleMutation();
   const [offerSecondChance] = useOfferSecondChanceMutation();
 
@@ -33,16 +31,6 @@ const useSaleActions = () => {
 
   return {
     busy: running.length > 0,
-    complete: (items, buyer) =>
-      ask(
-        'complete',
-        {count: items.length, name: format.name(buyer)},
-        async () => {
-          for (const {id} of items) {
-            await completeSale(id).unwrap();
-          }
-        },
-      ),
     fallThrough: ({id, winner}) =>
       ask('fallThrough', {name: format.name(winner)}, () =>
         dropSale(id).unwrap(),

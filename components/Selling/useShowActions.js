@@ -38,14 +38,22 @@ const useShowActions = (show, {enter, onSchedule, onRemoved}) => {
   const draft = status === 'draft';
   const removal = draft ? 'deleteDraft' : 'cancelShow';
 
-  const meansToStart = () =>
-    draft ||
-    Date.parse(scheduledAt) - connection.serverNow() < EARLY_MS ||
-    confirm({
-      title: t('selling.early.title'),
-      message: t('selling.early.message', {when: format.when(scheduledAt)}),
-      confirmLabel: t('selling.actions.start'),
-    });
+  // Going live alerts every follower, and cannot be taken back.
+  const meansToStart = () => {
+    const early =
+      !draft && Date.parse(scheduledAt) - connection.serverNow() >= EARLY_MS;
+    const doubt = (early && 'early') || (show.itemCount === 0 && 'empty');
+    return (
+      !doubt ||
+      confirm({
+        title: t(`selling.${doubt}.title`),
+        message: t(`selling.${doubt}.message`, {
+          when: early && format.when(scheduledAt),
+        }),
+        confirmLabel: t('selling.actions.start'),
+      })
+    );
+  };
 
   const start = async () => {
     if ((await meansToStart()) && (await mayBroadcast())) {

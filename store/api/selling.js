@@ -4,6 +4,7 @@ import {showsApi} from './shows';
 const UPLOAD_TIMEOUT_MS = 120_000;
 const SHOW_TAGS = ['Show', 'MyShows', 'Shows', 'Seller'];
 const ITEM_TAGS = ['Show', 'MyShows', 'Results'];
+const SALE_TAGS = ['Show', 'Results'];
 
 const post = (url, data) => ({url, method: 'post', data});
 const patch = (url, data) => ({url, method: 'patch', data});
@@ -40,7 +41,7 @@ const sellingApi = api.injectEndpoints({
         invalidatesTags,
       });
     const saleAct = act =>
-      change(['Results'], itemId => post(`/items/${itemId}/${act}`));
+      change(SALE_TAGS, itemId => post(`/items/${itemId}/${act}`));
     const resultList = list =>
       pagedQuery(build, {
         query: showId => ({url: `/shows/${showId}/${list}`}),
@@ -131,7 +132,19 @@ const sellingApi = api.injectEndpoints({
         query: showId => ({url: `/shows/${showId}/totals`}),
         providesTags: ['Results'],
       }),
-      completeSale: saleAct('complete'),
+      // One mutation for them all, so that the results are read again only once.
+      completeSales: build.mutation({
+        queryFn: async (itemIds, queryApi, extraOptions, baseQuery) => {
+          for (const itemId of itemIds) {
+            const {error} = await baseQuery(post(`/items/${itemId}/complete`));
+            if (error) {
+              return {error};
+            }
+          }
+          return {data: null};
+        },
+        invalidatesTags: SALE_TAGS,
+      }),
       dropSale: saleAct('fall-through'),
       offerSecondChance: saleAct('offer'),
       exportResults: build.mutation({
@@ -159,7 +172,7 @@ export const {
   useResultsInfiniteQuery,
   useBuyersInfiniteQuery,
   useTotalsQuery,
-  useCompleteSaleMutation,
+  useCompleteSalesMutation,
   useDropSaleMutation,
   useOfferSecondChanceMutation,
   useExportResultsMutation,

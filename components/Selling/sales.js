@@ -1,0 +1,3 @@
+export const isSold = item => item.status === 'sold' && !item.fellThrough;
+
+export const isUnsettled = item => isSold(item) && !item.completedAt;
