@@ -1,4 +1,4 @@
-import {memo, useCallback, useMemo, useRef} from 'react';
+import {memo, useCallback, useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -9,7 +9,10 @@ import Button from '../Kit/Button';
 import ChatLine from './ChatLine';
 import useRoom from './useRoom';
 
-const SHARE_OF_SCREEN = 0.21;
+// The band and the dock take about this much. Chat may cover a share of the rest.
+const FRAME_HEIGHT = 340;
+const SHARE_OF_STAGE = 0.35;
+const TWO_LINES = 88;
 const READING_OFFSET = 24;
 
 /** The newest messages. Scrolling back holds them still, so that one can be read and tapped. */
@@ -36,6 +39,9 @@ const Chat = ({sellerId, onChoose}) => {
     ),
     [onChoose, sellerId],
   );
+  // A list starts at its newest message, whatever the last one was showing.
+  useEffect(() => () => dispatch(chatResumed()), [dispatch]);
+
   const follow = ({nativeEvent}) => {
     const reading = nativeEvent.contentOffset.y > READING_OFFSET;
     if (reading !== (unread !== undefined)) {
@@ -56,7 +62,10 @@ const Chat = ({sellerId, onChoose}) => {
         showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         onScroll={follow}
-        $height={Math.round(height * SHARE_OF_SCREEN)}
+        $height={Math.max(
+          TWO_LINES,
+          Math.round((height - FRAME_HEIGHT) * SHARE_OF_STAGE),
+        )}
       />
       {unread > 0 && (
         <Unread>

@@ -9,7 +9,7 @@ import IconButton from '../Kit/IconButton';
 import useRequest from './useRequest';
 import useRoom from './useRoom';
 
-const Composer = ({showId}) => {
+const Composer = ({showId, chatShown, onShowChat}) => {
   const {t} = useTranslation();
   const toast = useToast();
   const ask = useRequest();
@@ -26,6 +26,7 @@ const Composer = ({showId}) => {
       return;
     }
     setDraft('');
+    onShowChat(true);
     Keyboard.dismiss();
     if (!(await ask('chat:send', {showId, text}))) {
       setDraft(typedSince => `${draft} ${typedSince}`.trim());
@@ -44,7 +45,15 @@ const Composer = ({showId}) => {
       onChangeText={setDraft}
       onSubmitEditing={send}
       trailing={
-        draft !== '' && (
+        draft === '' ? (
+          <IconButton
+            icon={chatShown ? 'chevron-down' : 'chatbubbles-outline'}
+            size={20}
+            tone="white"
+            label={t(chatShown ? 'room.chat.hide' : 'room.chat.show')}
+            onPress={() => onShowChat(!chatShown)}
+          />
+        ) : (
           <IconButton
             icon="send"
             tone="brand"

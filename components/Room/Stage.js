@@ -1,6 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
 import {StatusBar} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {ChatSpace} from '../../assets/css/Room/Chat.styles';
 import {
   Backdrop,
   Band,
@@ -17,6 +20,7 @@ import {
   Wings,
 } from '../../assets/css/Room/LiveRoom.styles';
 import usePhotoUrl from '../../hooks/usePhotoUrl';
+import {selectWonId} from '../../store/room/selectors';
 import OfflineBanner from '../Kit/OfflineBanner';
 import PhotoPager from '../Kit/PhotoPager';
 import Celebration from './Celebration';
@@ -28,7 +32,12 @@ import useRoom from './useRoom';
 
 const usePictures = show => {
   const lastId = useRoom(room => room.lot?.itemId);
-  const item = openItem(show) ?? nextItem(show) ?? itemOf(show, lastId);
+  const wonId = useSelector(selectWonId);
+  const item =
+    openItem(show) ??
+    itemOf(show, wonId) ??
+    nextItem(show) ??
+    itemOf(show, lastId);
   return item?.photoUrls.length > 0
     ? {id: item.id, label: item.title, urls: item.photoUrls}
     : {id: show.id, label: show.title, urls: [show.posterUrl].filter(Boolean)};
@@ -52,6 +61,7 @@ const Stage = ({
   const focused = useIsFocused();
   const photoUrl = usePhotoUrl();
   const {id, label, urls} = usePictures(show);
+  const [chatShown, setChatShown] = useState(true);
   const playing = video.state === 'live';
   const pictured = !playing && urls.length > 0;
 
@@ -79,8 +89,16 @@ const Stage = ({
             <Wings>
               <Talk>
                 <Pinned>{pinned}</Pinned>
-                <Chat sellerId={show.sellerId} onChoose={onChoose} />
-                <Composer showId={show.id} />
+                {chatShown ? (
+                  <Chat sellerId={show.sellerId} onChoose={onChoose} />
+                ) : (
+                  <ChatSpace />
+                )}
+                <Composer
+                  showId={show.id}
+                  chatShown={chatShown}
+                  onShowChat={setChatShown}
+                />
               </Talk>
               <Rail>{rail}</Rail>
             </Wings>

@@ -117,7 +117,8 @@ export const SERVER_EVENTS = {
   },
   'lot:state': (room, lot) => {
     room.awaitsLot = false;
-    if (!room.results[lot.itemId]) {
+    // A finished lot is told by its result, which follows at once.
+    if (lot.status === 'open' && !room.results[lot.itemId]) {
       putOnBlock(room, lot);
     }
   },

@@ -1,8 +1,8 @@
 import styled from 'styled-components/native';
 import Input from '../../../components/Kit/Input';
 import Touchable from '../../../components/Kit/Touchable';
-import {color, radius, space, target} from '../tokens';
-import {Layer, glass} from './LiveRoom.styles';
+import {radius, space, target} from '../tokens';
+import {Layer, glass, smoke} from './LiveRoom.styles';
 
 export const ChatSpace = styled(Layer)`
   flex: 1;
@@ -37,9 +37,11 @@ export const Unread = styled.View`
   align-self: center;
 `;
 
-export const Draft = styled(Input)`
+export const Draft = styled(Input).attrs(({theme}) => ({
+  placeholderTextColor: theme.colors.text,
+}))`
   border-radius: ${radius('xl')};
-  background-color: ${color('glass')};
+  background-color: ${smoke};
 `;
 
 export const Ticket = styled(Bubble)`

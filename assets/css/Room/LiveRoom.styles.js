@@ -1,3 +1,4 @@
+import {opacify} from 'polished';
 import {Animated} from 'react-native';
 import styled, {css} from 'styled-components/native';
 import Touchable from '../../../components/Kit/Touchable';
@@ -12,9 +13,12 @@ import {
   target,
 } from '../tokens';
 
+// Small text over a detailed photo needs more cover than the band does.
+export const smoke = ({theme}) => opacify(0.15, theme.colors.glass);
+
 export const glass = css`
   border-radius: ${radius('lg')};
-  background-color: ${color('glass')};
+  background-color: ${smoke};
 `;
 
 export const Hall = styled.View`

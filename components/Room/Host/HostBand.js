@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BandEnd} from '../../../assets/css/Room/LiveRoom.styles';
 import useConfirm from '../../../hooks/useConfirm';
+import useToast from '../../../hooks/useToast';
 import Button from '../../Kit/Button';
 import IconButton from '../../Kit/IconButton';
 import Stack from '../../Kit/Stack';
@@ -15,6 +17,19 @@ const HostBand = ({show}) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const ask = useRequest();
+
+  const toast = useToast();
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({data}) => {
+        // Ending the show replaces the room with its results.
+        if (data.action.type !== 'REPLACE') {
+          toast.info(t('room.host.stillLive'));
+        }
+      }),
+    [navigation, t, toast],
+  );
 
   const end = async () => {
     const waiting = waitingItems(show).length;

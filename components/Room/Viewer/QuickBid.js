@@ -9,6 +9,7 @@ import Text from '../../Kit/Text';
 
 // A press can be reported a little after the finger has lifted.
 const LIFT_MS = 150;
+const LONG_AMOUNT = 8;
 
 const shortStep = step => `+${groupDigits(step.replace(/\.?0*$/, ''))}`;
 
@@ -55,7 +56,7 @@ const QuickBid = ({show, itemId, index, disabled, onBid}) => {
       </Text>
       {main ? (
         <Label
-          variant={action.length > 19 ? 'label' : 'heading'}
+          variant={amount?.length > LONG_AMOUNT ? 'label' : 'heading'}
           weight="bold"
           tone="onFill"
           align="center"

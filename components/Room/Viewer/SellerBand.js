@@ -45,7 +45,12 @@ const SellerBand = ({show}) => {
           <Audience />
         </Stack>
       </BandTitle>
-      <FollowButton small seller={seller} following={show.following} />
+      <FollowButton
+        variant="secondary"
+        small
+        seller={seller}
+        following={show.following}
+      />
       <IconButton
         icon="ellipsis-vertical"
         tone="white"
