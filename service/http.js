@@ -11,7 +11,7 @@ export const createHttp = ({serverUrl, getToken, onRefused}) => {
   // Synchronous, so that a call belongs to the session in which it was made.
   http.interceptors.request.use(
     config => {
-      config.headers.Authorization = bearer();
+      config.headers.Authorization ??= bearer();
       return config;
     },
     null,

@@ -14,6 +14,7 @@ import connectionReducer from './connection';
 import {followAlerts} from './effects/alerts';
 import {followLanguage} from './effects/language';
 import {followSession} from './effects/session';
+import {followSignOuts} from './effects/signOuts';
 import {stopAll} from './effects/watch';
 import roomReducer from './room/slice';
 import sessionReducer, {selectToken, sessionEnded} from './session';
@@ -30,7 +31,7 @@ const createReducer = ({storage, secureStorage}) => {
         ...STORED,
         key: 'session',
         storage: secureStorage,
-        whitelist: ['token', 'user'],
+        whitelist: ['token', 'user', 'retiredTokens'],
       },
       sessionReducer,
     ),
@@ -82,8 +83,8 @@ export const createRuntime = services => {
     /** Call once the stored state is read. Returns the way to stop. */
     start: () =>
       stopAll(
-        [followSession, followLanguage, followAlerts].map(follow =>
-          follow({store, services, connection, i18n}),
+        [followSession, followSignOuts, followLanguage, followAlerts].map(
+          follow => follow({store, services, connection, http, i18n}),
         ),
       ),
   };

@@ -176,7 +176,7 @@ test("the phone's own reminder follows the show's time and the switch", async ()
   await expect.poll(minutesOff(moved)).toEqual([]);
 });
 
-test('signing out leaves nothing for the next user of the phone', async () => {
+test('signing out, even offline, leaves nothing for the next user of the phone', async () => {
   const {show} = await upcomingShow();
   const user = await app.person('Noor');
   await user.put(`/shows/${show.id}/reminder`);
@@ -189,8 +189,10 @@ test('signing out leaves nothing for the next user of the phone', async () => {
   await openSettings(phone);
   await phone.button('Sign out').click();
   await expect(phone.text('Sign out?')).toBeVisible();
+  await phone.goOffline();
   await phone.button('Sign out').click();
   await expect.poll(() => scheduledOn(phone)).toEqual([]);
+  await phone.goOnline();
   await expect
     .poll(() => user.request('GET', '/me'))
     .toMatchObject({status: 401});
