@@ -115,7 +115,13 @@ const ItemList = ({show, editable, onRefresh}) => {
         chosen={chosen}
         onChoose={setChosen}
         onEdit={openEditor}
-        onShift={arrangeable && shift}
+        onShift={
+          arrangeable &&
+          ((item, places) => {
+            setSought('');
+            shift(item, places);
+          })
+        }
       />
     </>
   );

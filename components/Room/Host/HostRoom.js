@@ -1,28 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../../context/ServicesContext';
-import Banner from '../../Kit/Banner';
+import useShareAction from '../../../hooks/useShareAction';
 import LotSheet from '../../Kit/LotSheet';
 import Sheet from '../../Kit/Sheet';
-import {itemOf, numberOf, openItem} from '../lots';
+import {itemOf, numberOf} from '../lots';
 import RailButton from '../RailButton';
 import Stage from '../Stage';
-import StreamSignal from '../StreamSignal';
 import useStream from '../useStream';
 import BidFeed from './BidFeed';
+import BroadcastNotice from './BroadcastNotice';
 import CameraButtons from './CameraButtons';
 import HostBand from './HostBand';
-import LatestBids from './LatestBids';
 import LotQueue from './LotQueue';
 import ModerationSheet from './ModerationSheet';
+import Prompter from './Prompter';
 import Rostrum from './Rostrum';
 import useBroadcastAccess from './useBroadcastAccess';
 
 const HostRoom = ({show}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {permissions} = useServices();
+  const share = useShareAction(show);
   const allowed = useBroadcastAccess();
   const video = useStream(show, 'publish', allowed === true);
   const [sheet, setSheet] = useState(null);
@@ -39,21 +38,8 @@ const HostRoom = ({show}) => {
       show={show}
       video={video}
       band={<HostBand show={show} />}
-      banners={
-        allowed === false ? (
-          <Banner
-            icon="videocam-off"
-            message={t('room.camera.refused')}
-            action={{
-              label: t('selling.openSettings'),
-              onPress: () => permissions.openSettings(),
-            }}
-          />
-        ) : (
-          video.brokenAt && <StreamSignal since={video.brokenAt} />
-        )
-      }
-      pinned={openItem(show) && <LatestBids onChoose={setSheet} />}
+      banners={<BroadcastNotice allowed={allowed} video={video} />}
+      pinned={<Prompter show={show} onChoose={setSheet} />}
       rail={
         <>
           <RailButton
@@ -69,6 +55,7 @@ const HostRoom = ({show}) => {
           {video.stream && video.state !== 'unavailable' && (
             <CameraButtons stream={video.stream} />
           )}
+          {share && <RailButton {...share} />}
         </>
       }
       onChoose={setSheet}>

@@ -1,10 +1,14 @@
+import {isLeftOver} from '@dallal/rules/shows';
+import {useNavigation} from '@react-navigation/native';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, useWindowDimensions} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {listContent, lotSpacing} from '../../../assets/css/Kit/States.styles';
+import {findItems} from '../../../utils/findItems';
 import Button from '../../Kit/Button';
 import EmptyState from '../../Kit/EmptyState';
+import ItemFinder from '../../Kit/ItemFinder';
 import LotRow from '../../Kit/LotRow';
 import Segments from '../../Kit/Segments';
 import Sheet from '../../Kit/Sheet';
@@ -31,10 +35,7 @@ const QueueRow = memo(({show, item, onChoose}) => {
           : number
       }
       style={lotSpacing(useTheme())}
-      trailing={
-        !pending &&
-        item.status !== 'sold' && <RunAgain show={show} item={item} />
-      }
+      trailing={isLeftOver(item) && <RunAgain show={show} item={item} />}
       onPress={pending ? () => onChoose(item.id) : undefined}
     />
   );
@@ -42,12 +43,26 @@ const QueueRow = memo(({show, item, onChoose}) => {
 
 const LotQueue = ({show, onEdit, onClose}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const theme = useTheme();
   const {height} = useWindowDimensions();
   const [tab, setTab] = useState('waiting');
   const [chosenId, setChosenId] = useState(null);
+  const [sought, setSought] = useState('');
   const itemsUnder = name =>
     show.items.filter(({status}) => TABS[name].includes(status));
+  const listed = itemsUnder(tab);
+  const nextStep = {
+    waiting: {icon: 'add', label: t('room.queue.add'), onPress: () => onEdit()},
+    finished: {
+      icon: 'receipt-outline',
+      label: t('selling.actions.results'),
+      onPress: () => {
+        onClose();
+        navigation.navigate('Results', {showId: show.id});
+      },
+    },
+  };
 
   return (
     <Sheet
@@ -55,17 +70,13 @@ const LotQueue = ({show, onEdit, onClose}) => {
       scroll={false}
       title={t('room.rail.lots')}
       onClose={onClose}
-      footer={
-        <Button
-          variant="secondary"
-          icon="add"
-          label={t('room.queue.add')}
-          onPress={() => onEdit()}
-        />
-      }>
+      footer={<Button variant="secondary" {...nextStep[tab]} />}>
       <Segments
         value={tab}
-        onChange={setTab}
+        onChange={name => {
+          setTab(name);
+          setSought('');
+        }}
         options={Object.keys(TABS).map(value => ({
           value,
           label: t(`room.queue.${value}`, {total: itemsUnder(value).length}),
@@ -73,7 +84,8 @@ const LotQueue = ({show, onEdit, onClose}) => {
       />
       <FlatList
         key={tab}
-        data={itemsUnder(tab)}
+        data={findItems(listed, sought)}
+        keyboardShouldPersistTaps="handled"
         initialNumToRender={8}
         maxToRenderPerBatch={4}
         windowSize={7}
@@ -83,10 +95,21 @@ const LotQueue = ({show, onEdit, onClose}) => {
         renderItem={({item}) => (
           <QueueRow show={show} item={item} onChoose={setChosenId} />
         )}
+        ListHeaderComponent={
+          <ItemFinder
+            total={listed.length}
+            value={sought}
+            onChange={setSought}
+          />
+        }
         ListEmptyComponent={
           <EmptyState
             icon="albums-outline"
-            title={t(`room.queue.empty.${tab}`)}
+            title={t(
+              listed.length > 0
+                ? 'selling.find.none'
+                : `room.queue.empty.${tab}`,
+            )}
           />
         }
       />
@@ -95,6 +118,8 @@ const LotQueue = ({show, onEdit, onClose}) => {
         item={itemOf(show, chosenId)}
         onEdit={onEdit}
         onOpened={onClose}
+        // A move gives the lot another number, which the search would no longer find.
+        onMoved={() => setSought('')}
         onClose={() => setChosenId(null)}
       />
     </Sheet>

@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import useConfirm from '../../../hooks/useConfirm';
 import useMe from '../../../hooks/useMe';
 import useToast from '../../../hooks/useToast';
-import {selectOpenId} from '../../../store/room/selectors';
+import {selectFeed, selectOpenId} from '../../../store/room/selectors';
 import PersonSheet from '../PersonSheet';
 import useRequest from '../useRequest';
 import useRoom from '../useRoom';
@@ -17,6 +17,9 @@ const ModerationSheet = ({showId, person, message, onClose}) => {
   const name = person?.displayName;
   const other = useMe().id !== userId;
   const itemId = useSelector(selectOpenId);
+  const bidding = useSelector(state =>
+    selectFeed(state).some(bid => bid.bidderId === userId),
+  );
   const muted = useRoom(room => room.mutedPeople.some(({id}) => id === userId));
 
   const switchMute = async () => {
@@ -33,6 +36,7 @@ const ModerationSheet = ({showId, person, message, onClose}) => {
       title: t('room.moderate.voidTitle', {name}),
       message: t('room.moderate.voidMessage'),
       confirmLabel: t('room.moderate.voidConfirm'),
+      cancelLabel: t('selling.host.keepBids'),
     });
     if (agreed) {
       ask('bid:void', {itemId, userId});
@@ -56,7 +60,7 @@ const ModerationSheet = ({showId, person, message, onClose}) => {
           hint: muted ? undefined : t('room.moderate.muteHint'),
           onPress: switchMute,
         },
-        other &&
+        bidding &&
           itemId && {
             destructive: true,
             icon: 'close-circle-outline',

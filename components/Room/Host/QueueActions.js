@@ -1,31 +1,26 @@
 import {useTranslation} from 'react-i18next';
-import useToast from '../../../hooks/useToast';
-import {useReorderItemsMutation} from '../../../store/api/selling';
-import {moved} from '../../../utils/order';
+import useQueue from '../../../hooks/useQueue';
 import ActionSheet from '../../Kit/ActionSheet';
-import {openItem, waitingItems} from '../lots';
+import {openItem} from '../lots';
 import useRequest from '../useRequest';
 
 /** What the host can do with a lot that is waiting. */
-const QueueActions = ({show, item, onEdit, onOpened, onClose}) => {
+const QueueActions = ({show, item, onEdit, onOpened, onMoved, onClose}) => {
   const {t} = useTranslation();
-  const toast = useToast();
   const ask = useRequest();
-  const [reorder] = useReorderItemsMutation();
-  const ids = waitingItems(show).map(({id}) => id);
-  const place = ids.indexOf(item?.id);
+  const {queue, shift} = useQueue(show);
+  const place = queue.indexOf(item?.id);
+  const last = queue.length - 1;
   const blocked = Boolean(openItem(show));
 
-  const move = (key, icon, to) =>
-    to !== place &&
-    ids[to] && {
-      icon,
-      label: t(`room.queue.${key}`),
-      onPress: () =>
-        reorder({showId: show.id, itemIds: moved(ids, place, to)})
-          .unwrap()
-          .catch(toast.refusal),
-    };
+  const move = (label, icon, to) => ({
+    icon,
+    label: t(label),
+    onPress: () => {
+      shift(item, to - place);
+      onMoved();
+    },
+  });
 
   const open = async () => {
     if (await ask('lot:open', {itemId: item.id, timerSec: item.timerSec})) {
@@ -46,9 +41,11 @@ const QueueActions = ({show, item, onEdit, onOpened, onClose}) => {
           disabled: blocked,
           onPress: open,
         },
-        move('makeNext', 'arrow-up-circle-outline', 0),
-        place > 1 && move('up', 'arrow-up', place - 1),
-        move('down', 'arrow-down', place + 1),
+        place > 0 && move('room.queue.makeNext', 'arrow-up-circle-outline', 0),
+        place > 1 && move('room.queue.up', 'arrow-up', place - 1),
+        place < last && move('room.queue.down', 'arrow-down', place + 1),
+        place < last - 1 &&
+          move('selling.move.last', 'arrow-down-circle-outline', last),
         {
           icon: 'create-outline',
           label: t('room.queue.edit'),

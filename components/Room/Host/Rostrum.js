@@ -11,7 +11,6 @@ import Countdown from '../Countdown';
 import LivePrice from '../LivePrice';
 import LotHeading from '../LotHeading';
 import {itemOf, nextItem} from '../lots';
-import Outcome from '../Outcome';
 import Standing from '../Standing';
 import UpNext from '../UpNext';
 import useKeyboardShown from '../useKeyboardShown';
@@ -19,7 +18,11 @@ import useRequest from '../useRequest';
 import useResting from '../useResting';
 import useRoom from '../useRoom';
 import Callers from './Callers';
+import LastLot from './LastLot';
 import TimerChoice from './TimerChoice';
+
+// The host is looking at the camera, so a stray tap comes later than a buyer's would.
+const REST_MS = 1000;
 
 const Lead = () => {
   const hasLeader = useRoom(room => Boolean(room.lot?.leaderId));
@@ -34,7 +37,6 @@ const Rostrum = ({show, onInspect, onAdd}) => {
   const keyboardShown = useKeyboardShown();
   const connected = useSelector(selectConnected);
   const open = itemOf(show, useSelector(selectOpenId));
-  const finished = useRoom(({lot}) => (lot?.status === 'open' ? null : lot));
   const hasBids = useRoom(
     ({lot}) => lot?.status === 'open' && Boolean(lot.leaderId),
   );
@@ -43,10 +45,13 @@ const Rostrum = ({show, onInspect, onAdd}) => {
 
   const item = open ?? nextItem(show);
   // A lot can close by its timer just as the thumb comes down on "Close now".
-  const resting = useResting(`${item?.id} ${item?.status}`);
+  const resting = useResting(`${item?.id} ${item?.status}`, REST_MS);
   const disabled = !connected || asking || resting;
+  // A change of pace holds for the lots that follow, except those planned differently.
   const timerSec =
-    choice && choice.itemId === item?.id ? choice.seconds : item?.timerSec;
+    choice && choice.planned === item?.timerSec
+      ? choice.seconds
+      : item?.timerSec;
 
   const act = async (event, extra) => {
     haptics.play('tap');
@@ -92,7 +97,7 @@ const Rostrum = ({show, onInspect, onAdd}) => {
 
   return (
     <Arrived>
-      {finished && <Outcome show={show} lot={finished} />}
+      <LastLot show={show} />
       {item ? (
         <>
           <UpNext
@@ -105,7 +110,7 @@ const Rostrum = ({show, onInspect, onAdd}) => {
             <TimerChoice
               item={item}
               value={timerSec}
-              onChange={seconds => setChoice({itemId: item.id, seconds})}
+              onChange={seconds => setChoice({planned: item.timerSec, seconds})}
             />
           )}
           {actions({

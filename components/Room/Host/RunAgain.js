@@ -1,37 +1,34 @@
-import {useMemo} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v5 as uuidFrom} from 'uuid';
+import {v4 as uuid} from 'uuid';
 import useToast from '../../../hooks/useToast';
 import {useRerunItemMutation} from '../../../store/api/selling';
 import Badge from '../../Kit/Badge';
 import IconButton from '../../Kit/IconButton';
-import {itemOf} from '../lots';
 
-/**
- * Puts an unsold or skipped lot back in the queue. The new lot's id follows from
- * the old one's, so a second tap, on any device, makes no second copy.
- */
+/** Puts an unsold or skipped lot back, at the end of the queue. */
 const RunAgain = ({show, item}) => {
   const {t} = useTranslation();
   const toast = useToast();
-  const [rerun, {isLoading}] = useRerunItemMutation();
-  const id = useMemo(
-    () => uuidFrom(`rerun:${item.id}`, uuidFrom.URL),
-    [item.id],
-  );
+  const [rerun, {isLoading, isSuccess}] = useRerunItemMutation();
+  const [id] = useState(uuid);
 
-  return itemOf(show, id) ? (
+  return item.rerun || isSuccess ? (
     <Badge tone="success" icon="checkmark" label={t('room.queue.requeued')} />
   ) : (
     <IconButton
       variant="tinted"
-      icon="refresh"
+      icon="repeat"
       label={t('room.queue.rerun', {title: item.title})}
       disabled={isLoading}
       onPress={() =>
         rerun({id, itemId: item.id, showId: show.id})
           .unwrap()
-          .catch(toast.refusal)
+          .then(
+            ({position}) =>
+              toast.success(t('selling.host.requeued', {number: position})),
+            toast.refusal,
+          )
       }
     />
   );
