@@ -1,24 +1,23 @@
-import {toDecimal, toMinor} from '@dallal/rules/money';
 import {useTranslation} from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import {useSetBudgetMutation} from '../../store/api/browse';
+import {budgetLeft} from '../../utils/budget';
 import CeilingForm from './CeilingForm';
 import Figures from './Figures';
 import Sheet from './Sheet';
 
-const Spending = ({show: {budget, spent, currency}}) => {
+const Spending = ({show}) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const won = toMinor(spent, currency);
-  const left = budget && Math.max(0, toMinor(budget, currency) - won);
+  const {budget, spent, currency} = show;
   return (
-    won > 0 && (
+    Number(spent) > 0 && (
       <Figures
         figures={[
           {label: t('kit.budget.won'), value: format.money(spent, currency)},
           budget && {
             label: t('kit.budget.left'),
-            value: format.money(toDecimal(left, currency), currency),
+            value: format.money(budgetLeft(show), currency),
           },
         ]}
       />
@@ -28,6 +27,7 @@ const Spending = ({show: {budget, spent, currency}}) => {
 
 const BudgetSheet = ({visible, onClose, show}) => {
   const {t} = useTranslation();
+  const format = useFormat();
   const [setBudget] = useSetBudgetMutation();
   return (
     <Sheet
@@ -37,9 +37,12 @@ const BudgetSheet = ({visible, onClose, show}) => {
       onClose={onClose}>
       <CeilingForm
         key={show.currency}
-        wording={(key, values) => t(`kit.budget.${key}`, values)}
-        current={show.budget}
-        currency={show.currency}
+        wording={key => t(`kit.budget.${key}`)}
+        describeSaved={amount =>
+          t('kit.budget.saved', {amount: format.money(amount, show.currency)})
+        }
+        show={show}
+        heldIn={({budget}) => budget}
         save={amount => setBudget({showId: show.id, amount})}
         onDone={onClose}>
         <Spending show={show} />

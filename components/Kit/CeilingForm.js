@@ -1,99 +1,76 @@
 import {amount as amountSchema} from '@dallal/rules/fields';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {Label} from '../../assets/css/Kit/Controls.styles';
 import {Content, Foot} from '../../assets/css/Kit/Sheet.styles';
-import useFormat from '../../hooks/useFormat';
-import useRefusalText from '../../hooks/useRefusalText';
-import useToast from '../../hooks/useToast';
 import AmountField from './AmountField';
 import Banner from './Banner';
 import Button from './Button';
 import Icon from './Icon';
 import Stack from './Stack';
+import useCeiling from './useCeiling';
 
 /** Sets or removes a private amount that a buyer will not go past. */
-const CeilingForm = ({
-  wording,
-  current,
-  currency,
-  hint,
-  save,
-  onDone,
-  children,
-}) => {
-  const format = useFormat();
-  const toast = useToast();
-  const refusalText = useRefusalText();
-  const [saving, setSaving] = useState(false);
-  const [refusal, setRefusal] = useState(null);
+const CeilingForm = ({hint, onDone, children, ...ceiling}) => {
+  const {show, heldIn, wording} = ceiling;
+  const {currency} = show;
+  const current = heldIn(show);
+  const {send, sending, notice} = useCeiling(ceiling);
+  const [saved, setSaved] = useState(false);
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(z.object({amount: amountSchema(currency)})),
     defaultValues: {amount: current ?? ''},
   });
 
-  const send = async ({amount}) => {
-    setSaving(true);
-    const {error} = await save(amount);
-    setSaving(false);
-    setRefusal(error);
-    if (!error) {
-      toast.success(
-        amount
-          ? wording('saved', {amount: format.money(amount, currency)})
-          : wording('removed'),
-      );
+  const submit = ({amount}) => sending || send(amount).then(setSaved);
+
+  // An effect, so that a late answer cannot close a sheet that was opened since.
+  useEffect(() => {
+    if (saved) {
       onDone();
     }
-  };
+  }, [onDone, saved]);
 
   return (
     <>
       <Content>
         {children}
         <AmountField
+          autoFocus={!current}
           selectTextOnFocus={Boolean(current)}
           control={control}
           name="amount"
           currency={currency}
           label={wording('field')}
           hint={hint}
-          onSubmitEditing={handleSubmit(send)}
+          onSubmitEditing={handleSubmit(submit)}
         />
-        {refusal && (
-          <Banner
-            tone="danger"
-            message={refusalText({
-              ...refusal,
-              min: refusal.min && format.money(refusal.min, currency),
-            })}
-          />
-        )}
+        {notice && <Banner {...notice} />}
         <Stack row gap={2} align="flex-start">
           <Icon name="lock-closed-outline" size={18} tone="muted" />
           <Label variant="label" weight="regular" tone="muted">
             {wording('explanation')}
           </Label>
         </Stack>
-      </Content>
-      <Foot>
-        <Button
-          label={wording('save')}
-          loading={saving}
-          onPress={handleSubmit(send)}
-        />
         {current && (
           <Button
             small
             variant="ghost"
             tone="danger"
             label={wording('remove')}
-            disabled={saving}
-            onPress={() => send({amount: null})}
+            disabled={sending}
+            onPress={() => submit({amount: null})}
           />
         )}
+      </Content>
+      <Foot>
+        <Button
+          label={wording('save')}
+          loading={sending}
+          onPress={handleSubmit(submit)}
+        />
       </Foot>
     </>
   );

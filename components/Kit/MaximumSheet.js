@@ -1,27 +1,40 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {Label} from '../../assets/css/Kit/Controls.styles';
 import useFormat from '../../hooks/useFormat';
 import {useSetMaximumMutation} from '../../store/api/browse';
+import {budgetLeft, passesBudget} from '../../utils/budget';
 import CeilingForm from './CeilingForm';
 import Photo from './Photo';
 import Sheet from './Sheet';
 import Stack from './Stack';
 
-const MaximumForm = ({show, item, minimum = item.startPrice, onClose}) => {
+const MaximumForm = ({show, item, onClose}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const [setMaximum] = useSetMaximumMutation();
+  const money = amount => format.money(amount, show.currency);
+  // Only the room knows an open lot's minimum.
+  const minimum = useSelector(({room: {lot}}) =>
+    item.status === 'pending'
+      ? item.startPrice
+      : lot?.itemId === item.id && lot.minimum,
+  );
+
+  const describeSaved = amount =>
+    passesBudget(amount, show)
+      ? t('kit.maximum.savedPastBudget', {left: money(budgetLeft(show))})
+      : t('kit.maximum.saved', {amount: money(amount)});
 
   return (
     <CeilingForm
       // An amount typed for one lot or currency must never be sent for another.
       key={item.id + show.currency}
-      wording={(key, values) => t(`kit.maximum.${key}`, values)}
-      current={show.items.find(({id}) => id === item.id)?.myMaximum}
-      currency={show.currency}
-      hint={t('kit.maximum.atLeast', {
-        amount: format.money(minimum, show.currency),
-      })}
+      wording={key => t(`kit.maximum.${key}`)}
+      describeSaved={describeSaved}
+      show={show}
+      heldIn={({items}) => items.find(({id}) => id === item.id)?.myMaximum}
+      hint={minimum && t('kit.maximum.atLeast', {amount: money(minimum)})}
       save={amount => setMaximum({showId: show.id, itemId: item.id, amount})}
       onDone={onClose}>
       <Stack row>

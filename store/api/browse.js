@@ -1,4 +1,4 @@
-import {expiring} from '../expiry';
+import {expiring} from '../doubt';
 import {api, pagedQuery} from './base';
 import {showsApi} from './shows';
 
@@ -10,11 +10,11 @@ const switchAt = urlOf => arg => ({
 const overSocket =
   (event, payloadOf) =>
   async (arg, {extra: {connection}}) => {
-    const answer = await connection.request(
-      event,
-      expiring(payloadOf(arg), connection),
-    );
-    return answer.ok ? {data: answer} : {error: answer};
+    const payload = expiring(payloadOf(arg), connection);
+    const answer = await connection.request(event, payload);
+    return answer.ok
+      ? {data: answer}
+      : {error: {...answer, expiresAt: payload.expiresAt}};
   };
 
 // A show can hold hundreds of items, so a saved change is written into the
