@@ -40,18 +40,22 @@ const createReducer = ({storage, secureStorage}) => {
       settingsReducer,
     ),
     connection: connectionReducer,
-    room: roomReducer,
+    room: persistReducer(
+      {...STORED, key: 'room', storage, whitelist: ['ownBids']},
+      roomReducer,
+    ),
     [api.reducerPath]: api.reducer,
   });
 
   // Only what is named here outlives a session, so a new slice cannot leak
-  // from one user of the phone to the next.
+  // from one user of the phone to the next. A stored slice must be named to
+  // stay stored, so `session` and `room` empty themselves.
   return (state, action) => {
     if (!sessionEnded.match(action)) {
       return reducer(state, action);
     }
-    const {session, settings, connection} = state;
-    return reducer({session, settings, connection}, action);
+    const {session, settings, connection, room} = state;
+    return reducer({session, settings, connection, room}, action);
   };
 };
 

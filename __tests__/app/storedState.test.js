@@ -56,6 +56,7 @@ test('a state stored in format 1 opens whole', async () => {
   expect(store.getState()).toMatchObject({
     session: {token: 'stored-session-token', user: noor},
     settings: {locale: 'ar', isLocaleChosen: true, appearance: 'dark'},
+    room: {ownBids: {item: {bidId: 'bid', amount: '105.000'}}},
   });
 });
 
@@ -85,6 +86,6 @@ test('an ended session leaves nothing of its user, even if an answer comes late'
   store.dispatch(sessionEnded());
   store.dispatch(userChanged(noor));
   expect(JSON.stringify([store.getState(), await stored()])).not.toMatch(
-    /stored-session-token|noor|\+965/,
+    /stored-session-token|Seamaster|noor|\+965/,
   );
 });

@@ -32,8 +32,12 @@ const SearchResults = ({words}) => {
     const more = queries[kind].hasNextPage ? '+' : '';
     return countOf(kind) ? `${name} (${countOf(kind)}${more})` : name;
   };
-  // Until a tab is chosen, the first one with a match is shown.
-  const shown = chosen ?? KINDS.find(countOf) ?? KINDS[0];
+  // Until a tab is chosen, the first one with a match is shown, or one that may yet have one.
+  const shown =
+    chosen ??
+    KINDS.find(countOf) ??
+    KINDS.find(kind => queries[kind].isLoading) ??
+    KINDS[0];
   const query = queries[shown];
 
   return (

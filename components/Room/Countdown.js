@@ -43,7 +43,7 @@ const Extended = memo(() => {
 const Ticking = ({closesAt}) => {
   const {t} = useTranslation();
   const seconds = useSecondsUntil(Date.parse(closesAt));
-  const extended = useResting(closesAt, FLAG_MS);
+  const extended = useResting(closesAt, {restMs: FLAG_MS});
   return (
     <View>
       <Face
@@ -63,7 +63,7 @@ const Countdown = () => {
   return closesAt ? (
     <Ticking key={itemId} closesAt={closesAt} />
   ) : (
-    <Face worded text={t('room.clock.manual')} />
+    <Face worded text={t('room.clock.untimed')} />
   );
 };
 

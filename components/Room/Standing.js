@@ -7,6 +7,7 @@ import useRoom from './useRoom';
 const LOOKS = {
   unopened: {icon: 'hand-right-outline'},
   watching: {icon: 'trending-up'},
+  stale: {icon: 'cloud-offline-outline'},
   sending: {icon: 'paper-plane-outline'},
   doubted: {icon: 'help-circle', fill: 'warning'},
   winning: {icon: 'checkmark-circle', fill: 'success'},

@@ -6,13 +6,19 @@ import Icon from '../Kit/Icon';
 import Text from '../Kit/Text';
 import useSecondsUntil from './useSecondsUntil';
 
-const PATIENCE_MS = 30_000;
+const PATIENCE_SEC = 30;
+// A host takes a moment to be counted after going live or changing network.
+const UNNOTICED_SEC = 2;
 
-/** "Reconnecting…" from the moment `since`, and then `verdict` if there is one. */
+/** "Reconnecting…" for a break that began at `since`, and then `verdict` if there is one. */
 const StreamSignal = ({since, verdict}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const givenUp = useSecondsUntil(since + PATIENCE_MS) === 0 && verdict;
+  const secondsLeft = useSecondsUntil(since + PATIENCE_SEC * 1000);
+  const givenUp = secondsLeft === 0 && verdict;
+  if (secondsLeft > PATIENCE_SEC - UNNOTICED_SEC) {
+    return null;
+  }
   return (
     <Signal role="status" aria-live="polite">
       {givenUp ? (

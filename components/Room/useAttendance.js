@@ -1,10 +1,10 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import {useServices} from '../../context/ServicesContext';
 import useMe from '../../hooks/useMe';
 import {attend} from '../../store/room/attend';
-import {roomEntered, roomLeft} from '../../store/room/slice';
+import {focusChanged, roomEntered, roomLeft} from '../../store/room/slice';
 import useRoom from './useRoom';
 
 /**
@@ -15,6 +15,7 @@ const useAttendance = showId => {
   const dispatch = useDispatch();
   const {keepAwake} = useServices();
   const userId = useMe().id;
+  const focused = useIsFocused();
   const present = useRoom(room => room.showId === showId);
 
   useFocusEffect(
@@ -24,6 +25,11 @@ const useAttendance = showId => {
       }
     }, [dispatch, present, showId, userId]),
   );
+  useEffect(() => {
+    if (present) {
+      dispatch(focusChanged(focused));
+    }
+  }, [dispatch, focused, present]);
   useEffect(() => () => dispatch(roomLeft(showId)), [dispatch, showId]);
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {AppState} from 'react-native';
 import {scheduleReminders} from '../../service/reminders';
 import {alertsApi, registerDevice} from '../api/alerts';
+import {selectIsOnShow} from '../room/selectors';
 import {selectHasProfile, selectMe, selectToken} from '../session';
 import {selectLocale} from '../settings';
 import {stopAll, watch} from './watch';
@@ -83,7 +84,10 @@ export const followAlerts = ({store, services, connection, i18n}) => {
     }),
     connection.on('connect', registerIfAllowed),
     connection.on('alert', alert => {
-      if (Date.parse(alert.expiresAt) > connection.serverNow()) {
+      const isSeen =
+        AppState.currentState === 'active' &&
+        selectIsOnShow(store.getState(), alert);
+      if (!isSeen && Date.parse(alert.expiresAt) > connection.serverNow()) {
         inTurn(() => show(alert));
       }
     }),

@@ -1,53 +1,55 @@
 import {v4 as uuid} from 'uuid';
+import {askUntilAnswered, expiring, isInDoubt} from '../doubt';
 import {bidAccepted, bidDoubted, bidRefused, bidSent} from './slice';
 
-// Shorter than the wait for an answer, so a bid cannot land after the app gave up on it.
-const BID_LIFE_MS = 4000;
-const RECHECK_MS = 1000;
+const onTheWire = ({itemId, amount, bidId}) => ({itemId, amount, bidId});
 
-const IN_DOUBT = ['timeout', 'bid_unconfirmed'];
-// These refuse the question, and say nothing of the bid.
-const STILL_IN_DOUBT = [...IN_DOUBT, 'offline', 'rate_limited', 'unavailable'];
+const isHeld = ({room}, {itemId, bidId}) =>
+  room.ownBids[itemId]?.bidId === bidId;
 
-const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
+const settle = (bid, answer) => (dispatch, getState) => {
+  if (!isHeld(getState(), bid)) {
+    return null;
+  }
+  dispatch(answer.ok ? bidAccepted(bid) : bidRefused(bid));
+  return answer;
+};
+
+/** Resolves to the true answer of a bid in doubt, however long that takes, or to null after a sign-out. */
+export const checkBid =
+  bid =>
+  async (dispatch, getState, {connection}) => {
+    dispatch(bidDoubted(bid));
+    const answer = await askUntilAnswered(
+      () => connection.request('bid:check', onTheWire(bid)),
+      () => isHeld(getState(), bid),
+    );
+    return dispatch(settle(bid, answer));
+  };
 
 /**
- * Sends a bid once and resolves to its true answer, however long that takes to
- * learn and wherever the user has gone meanwhile. `onDoubt` is called if the
- * answer is late. Resolves to null when there is nothing to tell: an earlier
- * bid on the item is unsettled, or the user has signed out.
+ * Sends a bid once and resolves to its true answer, wherever the user has gone
+ * meanwhile. `onDoubt` is called if the answer is late. Resolves to null when
+ * there is nothing to tell: an earlier bid on the item is unsettled, or the
+ * user has signed out.
  */
 export const placeBid =
-  ({itemId, amount}, onDoubt) =>
+  (offer, onDoubt) =>
   async (dispatch, getState, {connection}) => {
-    const held = () => getState().room.ownBids[itemId];
-    if (held()) {
+    if (getState().room.ownBids[offer.itemId]) {
       return null;
     }
-    const bid = {itemId, amount, bidId: uuid()};
-    const isAwaited = () => held()?.bidId === bid.bidId;
-
-    const sending = connection.request('bid:place', {
-      ...bid,
-      expiresAt: new Date(connection.serverNow() + BID_LIFE_MS).toISOString(),
-    });
+    const bid = {...offer, bidId: uuid()};
+    const sending = connection.request(
+      'bid:place',
+      expiring(onTheWire(bid), connection),
+    );
     dispatch(bidSent(bid));
-    let answer = await sending;
+    const answer = await sending;
 
-    if (isAwaited() && IN_DOUBT.includes(answer.code)) {
-      dispatch(bidDoubted(bid));
+    if (isInDoubt(answer) && isHeld(getState(), bid)) {
       onDoubt();
-      while (isAwaited() && STILL_IN_DOUBT.includes(answer.code)) {
-        answer = await connection.request('bid:check', bid);
-        if (STILL_IN_DOUBT.includes(answer.code)) {
-          await pause(RECHECK_MS);
-        }
-      }
+      return dispatch(checkBid(bid));
     }
-
-    if (!isAwaited()) {
-      return null;
-    }
-    dispatch(answer.ok ? bidAccepted(bid) : bidRefused(bid));
-    return answer;
+    return dispatch(settle(bid, answer));
   };

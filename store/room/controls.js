@@ -1,5 +1,6 @@
 import {quickBidAmounts} from '@dallal/rules/bidding';
 import {toDecimal, toMinor} from '@dallal/rules/money';
+import {passesBudget} from '../../utils/budget';
 
 const SUSPICIOUS_MULTIPLE = 3;
 
@@ -13,9 +14,13 @@ const offersOn = ({price, leaderId, quickBids, currency}) => {
   }).map(({amount}) => toDecimal(amount, currency));
 };
 
-const positionOf = (lot, user) => {
+const positionOf = (lot, user, connected) => {
   if (user.bid) {
     return user.bid.phase === 'doubted' ? 'doubted' : 'sending';
+  }
+  // The lead may have changed hands unheard.
+  if (!connected) {
+    return 'stale';
   }
   if (!lot.leaderId) {
     return 'unopened';
@@ -34,22 +39,17 @@ const positionOf = (lot, user) => {
  * quick button bids, in the order of the show's quick bids.
  */
 export const bidControls = ({lot, user, connected}) => {
-  const position = positionOf(lot, user);
+  const position = positionOf(lot, user, connected);
   const canType = connected && !user.muted && !user.bid;
   const resting = position === 'winning' && lot.reserve !== 'unmet';
   return {
     position,
+    opening: !lot.leaderId,
     offers: offersOn(lot),
     canType,
     canTap: canType && !resting,
   };
 };
-
-export const budgetLeft = ({budget, spent, currency}) =>
-  toDecimal(
-    Math.max(0, toMinor(budget, currency) - toMinor(spent, currency)),
-    currency,
-  );
 
 /** The reasons to ask before sending a bid. One below the minimum needs none: it will be refused. */
 export const reasonsToAsk = ({amount, typed, lot, userId, show}) => {
@@ -62,6 +62,6 @@ export const reasonsToAsk = ({amount, typed, lot, userId, show}) => {
     typed &&
       minor(amount) >= minor(lot.minimum) * SUSPICIOUS_MULTIPLE &&
       'farAbove',
-    show.budget && minor(amount) > minor(budgetLeft(show)) && 'pastBudget',
+    passesBudget(amount, show) && 'pastBudget',
   ].filter(Boolean);
 };

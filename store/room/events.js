@@ -2,6 +2,8 @@ import {original} from '@reduxjs/toolkit';
 
 export const CHAT_WINDOW = 80;
 export const FEED_WINDOW = 50;
+/** A price this many times the last minimum is not the one that a finger was aiming at. */
+const LEAP = 1.2;
 
 // Lists are read from the original, because walking a draft makes a proxy of each row.
 const append = (room, list, rows, window) => {
@@ -60,6 +62,12 @@ const putOnBlock = (room, lot) => {
     if (isWonBy(previous, room.userId)) {
       room.notice ??= {kind: 'won', itemId: previous.itemId};
     }
+  }
+  if (
+    previous?.itemId === lot.itemId &&
+    Number(lot.price) > Number(previous.minimum) * LEAP
+  ) {
+    room.leaps += 1;
   }
   room.lot = lot;
   if (lot.leaderId === room.userId) {

@@ -1,4 +1,6 @@
+import {toDecimal, toMinor} from '@dallal/rules/money';
 import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
+import {isUndecided} from '../../utils/lots';
 import {bidControls} from './controls';
 import {isWonBy} from './events';
 
@@ -16,6 +18,29 @@ export const selectConnected = ({room}) => room.joined && !room.awaitsLot;
 export const selectWonId = ({room}) =>
   isWonBy(room.lot, room.userId) ? room.lot.itemId : null;
 
+/** Whether the room in front already says what an alert would. */
+export const selectIsOnShow = ({room}, {kind, collapseKey}) =>
+  room.inFront &&
+  ((kind === 'live' && collapseKey.endsWith(room.showId)) ||
+    (kind === 'won' &&
+      [room.lot?.itemId, ...Object.keys(room.results)].some(id =>
+        collapseKey.endsWith(id),
+      )));
+
+// The next lot can open before the show is fetched again, and its bids are held to the budget.
+const spentIn = (show, results, userId) =>
+  toDecimal(
+    show.items
+      .filter(
+        item => isUndecided(item) && results[item.id]?.winnerId === userId,
+      )
+      .reduce(
+        (sum, {id}) => sum + toMinor(results[id].finalPrice, show.currency),
+        toMinor(show.spent, show.currency),
+      ),
+    show.currency,
+  );
+
 const withOutcome = (item, {status, winnerId, finalPrice}) =>
   item.status === status ? item : {...item, status, winnerId, finalPrice};
 
@@ -27,8 +52,9 @@ export const selectLiveShow = createSelector(
     ({room}) => room.results,
     ({room}) => room.details,
     selectOpenId,
+    ({room}) => room.userId,
   ],
-  (show, status, results, details, openId) => {
+  (show, status, results, details, openId, userId) => {
     const isNew = details && !show.items.some(({id}) => id === details.id);
     const items = (isNew ? [...show.items, details] : show.items).map(item => {
       if (results[item.id]) {
@@ -38,7 +64,12 @@ export const selectLiveShow = createSelector(
         ? {...item, ...(details?.id === openId && details), status: 'open'}
         : item;
     });
-    return {...show, status: status ?? show.status, items};
+    return {
+      ...show,
+      status: status ?? show.status,
+      items,
+      spent: spentIn(show, results, userId),
+    };
   },
 );
 

@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {sessionEnded} from '../session';
 import {SERVER_EVENTS, addMessages, releaseShownBid} from './events';
 
 const initialState = {
@@ -6,6 +7,8 @@ const initialState = {
   userId: null,
   /** True from a snapshot until the link drops, while the room is known to be current. */
   joined: false,
+  /** False while another screen covers the room. */
+  inFront: false,
   status: null,
   hostLeftAt: null,
   viewers: 0,
@@ -14,6 +17,8 @@ const initialState = {
   lot: null,
   details: null,
   awaitsLot: false,
+  /** How many times a price has jumped far past its minimum. */
+  leaps: 0,
   /** The last item that the user has a standing bid on. */
   bidItemId: null,
   results: {},
@@ -23,7 +28,7 @@ const initialState = {
   unread: null,
   feed: [],
   mutedPeople: [],
-  /** The user's unsettled bid on each item. These outlive the room. */
+  /** The user's unsettled bid on each item. These outlive the room, and the app. */
   ownBids: {},
 };
 
@@ -37,6 +42,9 @@ const slice = createSlice({
         : {...initialState, ...payload, ownBids: room.ownBids},
     roomLeft: (room, {payload: showId}) =>
       room.showId === showId ? {...initialState, ownBids: room.ownBids} : room,
+    focusChanged: (room, {payload: inFront}) => {
+      room.inFront = inFront;
+    },
     linkLost: room => {
       room.joined = false;
     },
@@ -48,8 +56,8 @@ const slice = createSlice({
         }
       },
     },
-    bidSent: (room, {payload: {itemId, bidId, amount}}) => {
-      room.ownBids[itemId] = {bidId, amount, phase: 'sent'};
+    bidSent: (room, {payload: bid}) => {
+      room.ownBids[bid.itemId] = {...bid, phase: 'sent'};
     },
     bidDoubted: (room, {payload: {itemId}}) => {
       room.ownBids[itemId].phase = 'doubted';
@@ -80,11 +88,13 @@ const slice = createSlice({
       room.notice = null;
     },
   },
+  extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
 });
 
 export const {
   roomEntered,
   roomLeft,
+  focusChanged,
   linkLost,
   heard,
   bidSent,

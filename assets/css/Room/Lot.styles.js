@@ -54,6 +54,12 @@ export const Paddle = styled(Touchable)`
   background-color: ${({theme, $main}) => ($main ? theme.colors.brand : theme.tint('brand'))};
 `;
 
+export const OpeningHint = styled.View`
+  ${centered}
+  flex: 1;
+  min-height: ${target};
+`;
+
 export const SideAction = styled(Button)`
   min-height: ${size(56)};
 `;

@@ -1,22 +1,21 @@
-import {useReducer} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {SideAction} from '../../../assets/css/Room/Lot.styles';
+import {OpeningHint, SideAction} from '../../../assets/css/Room/Lot.styles';
 import {selectControls} from '../../../store/room/selectors';
 import Stack from '../../Kit/Stack';
-import useResting from '../useResting';
+import Text from '../../Kit/Text';
 import QuickBid from './QuickBid';
 import useBid from './useBid';
+import useStrayTapGuard from './useStrayTapGuard';
 
-/** The smallest step is the one big button. The larger steps sit above it. */
+/** The smallest step is the one big button. The larger steps sit above it, once they would bid more. */
 const BidControls = ({show, itemId, onType}) => {
   const {t} = useTranslation();
   const bid = useBid(show);
   const canTap = useSelector(state => selectControls(state, show)?.canTap);
   const canType = useSelector(state => selectControls(state, show)?.canType);
-  const [taps, countTap] = useReducer(count => count + 1, 0);
-  // An answer can come between the two halves of a double tap.
-  const resting = useResting(taps);
+  const opening = useSelector(state => selectControls(state, show)?.opening);
+  const [resting, countTap] = useStrayTapGuard();
 
   const [main, ...larger] = show.quickBids.map((step, index) => (
     <QuickBid
@@ -36,7 +35,20 @@ const BidControls = ({show, itemId, onType}) => {
     <>
       {larger.length > 0 && (
         <Stack row gap={2}>
-          {larger}
+          {opening ? (
+            <OpeningHint>
+              <Text
+                variant="label"
+                weight="regular"
+                tone="muted"
+                align="center"
+                maxScale={1.1}>
+                {t('room.bid.opening')}
+              </Text>
+            </OpeningHint>
+          ) : (
+            larger
+          )}
         </Stack>
       )}
       <Stack row gap={2}>

@@ -1,4 +1,7 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import Button from '../../Kit/Button';
 import Countdown from '../Countdown';
 import LivePrice from '../LivePrice';
 import LotHeading from '../LotHeading';
@@ -7,6 +10,7 @@ import Position from './Position';
 import TypedBidSheet from './TypedBidSheet';
 
 const Bidding = ({show, item, compact, onInspect}) => {
+  const {t} = useTranslation();
   const [typing, setTyping] = useState(false);
   return (
     <>
@@ -18,7 +22,14 @@ const Bidding = ({show, item, compact, onInspect}) => {
         <LivePrice currency={show.currency} />
       </LotHeading>
       <Position show={show} />
-      {!compact && (
+      {compact ? (
+        <Button
+          small
+          variant="secondary"
+          label={t('room.bid.resume')}
+          onPress={Keyboard.dismiss}
+        />
+      ) : (
         <BidControls
           show={show}
           itemId={item.id}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import useFormat from '../../../hooks/useFormat';
-import {budgetLeft} from '../../../store/room/controls';
+import {budgetLeft} from '../../../utils/budget';
 import Badge from '../../Kit/Badge';
 
 /** The buyer's own limits, shown only once they have set them. */

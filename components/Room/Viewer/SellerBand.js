@@ -5,6 +5,7 @@ import {useTheme} from 'styled-components/native';
 import {BandTitle} from '../../../assets/css/Room/LiveRoom.styles';
 import useFormat from '../../../hooks/useFormat';
 import useReport from '../../../hooks/useReport';
+import useShareAction from '../../../hooks/useShareAction';
 import ActionSheet from '../../Kit/ActionSheet';
 import Avatar from '../../Kit/Avatar';
 import FollowButton from '../../Kit/FollowButton';
@@ -21,6 +22,7 @@ const SellerBand = ({show}) => {
   const navigation = useNavigation();
   const format = useFormat();
   const report = useReport();
+  const share = useShareAction(show);
   const [choosing, setChoosing] = useState(false);
   const {seller} = show;
 
@@ -62,6 +64,7 @@ const SellerBand = ({show}) => {
         title={show.title}
         onClose={() => setChoosing(false)}
         actions={[
+          share,
           {
             icon: 'flag-outline',
             label: t('room.band.reportShow'),

@@ -15,6 +15,7 @@ import Text from '../../Kit/Text';
 import Countdown from '../Countdown';
 import LivePrice from '../LivePrice';
 import useRoom from '../useRoom';
+import Position from './Position';
 import useBid from './useBid';
 
 const Minimum = ({currency}) => {
@@ -22,7 +23,7 @@ const Minimum = ({currency}) => {
   const format = useFormat();
   const minimum = useRoom(room => room.lot?.minimum);
   return (
-    <Text variant="label" tone="muted">
+    <Text variant="label" tone="muted" maxScale={1.2}>
       {t('room.bid.minimum', {amount: format.money(minimum, currency)})}
     </Text>
   );
@@ -33,7 +34,7 @@ const TypedBidSheet = ({show, itemId, onClose}) => {
   const {currency} = show;
   const bid = useBid(show);
   const canType = useSelector(state => selectControls(state, show)?.canType);
-  const {control, handleSubmit} = useForm({
+  const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(z.object({amount: amountSchema(currency)})),
     defaultValues: {amount: ''},
   });
@@ -52,6 +53,7 @@ const TypedBidSheet = ({show, itemId, onClose}) => {
       footer={
         <Button
           label={t('room.bid.place')}
+          loading={formState.isSubmitting}
           disabled={!canType}
           onPress={send}
         />
@@ -72,6 +74,7 @@ const TypedBidSheet = ({show, itemId, onClose}) => {
         label={t('room.bid.field')}
         onSubmitEditing={send}
       />
+      <Position show={show} />
     </Sheet>
   );
 };

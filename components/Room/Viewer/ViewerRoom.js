@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import useShareAction from '../../../hooks/useShareAction';
 import {selectOpenId} from '../../../store/room/selectors';
 import Arrived from '../Arrived';
 import {itemOf, nextItem} from '../lots';
@@ -22,7 +21,6 @@ import ViewerSheets from './ViewerSheets';
 const ViewerRoom = ({show}) => {
   const {t} = useTranslation();
   const video = useStream(show, 'subscribe');
-  const share = useShareAction(show);
   const keyboardShown = useKeyboardShown();
   const joined = useRoom(room => room.joined);
   const hostLeftAt = useRoom(room => room.hostLeftAt);
@@ -69,7 +67,6 @@ const ViewerRoom = ({show}) => {
             label={t('room.rail.budget')}
             onPress={() => setSheet({name: 'budget'})}
           />
-          {share && <RailButton {...share} />}
         </>
       }
       onChoose={setSheet}>

@@ -6,14 +6,6 @@ import MaximumSheet from '../../Kit/MaximumSheet';
 import Sheet from '../../Kit/Sheet';
 import {itemOf, numberOf} from '../lots';
 import PersonSheet from '../PersonSheet';
-import useRoom from '../useRoom';
-
-const LiveMaximumSheet = ({item, ...props}) => {
-  const minimum = useRoom(({lot}) =>
-    lot?.itemId === item.id ? lot.minimum : undefined,
-  );
-  return <MaximumSheet visible item={item} minimum={minimum} {...props} />;
-};
 
 /** The sheet that is open. One about a lot keeps to that lot when the show moves on. */
 const ViewerSheets = ({show, sheet, onClose}) => {
@@ -34,7 +26,7 @@ const ViewerSheets = ({show, sheet, onClose}) => {
         onClose={onClose}
       />
       {item && sheet.name === 'maximum' && (
-        <LiveMaximumSheet show={show} item={item} onClose={onClose} />
+        <MaximumSheet visible show={show} item={item} onClose={onClose} />
       )}
       {item && sheet.name === 'lot' && (
         <LotSheet

@@ -6,7 +6,10 @@ import useConfirm from '../../../hooks/useConfirm';
 import useFormat from '../../../hooks/useFormat';
 import useToast from '../../../hooks/useToast';
 import {placeBid} from '../../../store/room/bidding';
-import {budgetLeft, reasonsToAsk} from '../../../store/room/controls';
+import {reasonsToAsk} from '../../../store/room/controls';
+import {budgetLeft} from '../../../utils/budget';
+import {itemOf} from '../lots';
+import useLateAnswer from './useLateAnswer';
 
 /**
  * Gives `bid({itemId, amount, typed})`, which asks first where it should, sends
@@ -19,6 +22,7 @@ const useBid = show => {
   const format = useFormat();
   const confirm = useConfirm();
   const toast = useToast();
+  const tellLateAnswer = useLateAnswer();
 
   return useCallback(
     async ({itemId, amount, typed}) => {
@@ -45,28 +49,31 @@ const useBid = show => {
         return false;
       }
 
+      const {title} = itemOf(show, itemId);
+      const offer = {itemId, amount, title, currency: show.currency};
       let doubted = false;
       haptics.play('tap');
       const answer = await store.dispatch(
-        placeBid({itemId, amount}, () => {
+        placeBid(offer, () => {
           doubted = true;
           toast.info(t('room.doubt.checking'));
         }),
       );
 
-      if (answer?.ok && doubted) {
-        toast.success(t('room.doubt.placed', words));
-      } else if (answer && !answer.ok) {
-        haptics.play('error');
-        if (doubted) {
-          toast.error(t('room.doubt.notPlaced', words));
-        } else {
-          toast.refusal({...answer, min: money(answer.min)});
-        }
+      if (!answer) {
+        return false;
       }
-      return Boolean(answer?.ok);
+      if (!answer.ok) {
+        haptics.play('error');
+      }
+      if (doubted) {
+        tellLateAnswer(offer, answer);
+      } else if (!answer.ok) {
+        toast.refusal({...answer, min: money(answer.min)});
+      }
+      return Boolean(answer.ok);
     },
-    [confirm, format, haptics, show, store, t, toast],
+    [confirm, format, haptics, show, store, t, tellLateAnswer, toast],
   );
 };
 
