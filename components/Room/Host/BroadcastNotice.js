@@ -24,7 +24,7 @@ const BroadcastNotice = ({allowed, video}) => {
   }
   if (video.state === 'unavailable' && !begun) {
     return (
-      <Banner tone="brand" icon="images" message={t('selling.host.noVideo')} />
+      <Banner tone="brand" icon="images" message={t('room.host.noVideo')} />
     );
   }
   return video.brokenAt && <StreamSignal since={video.brokenAt} />;

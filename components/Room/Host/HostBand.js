@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BandEnd} from '../../../assets/css/Room/LiveRoom.styles';
 import useConfirm from '../../../hooks/useConfirm';
-import useToast from '../../../hooks/useToast';
+import useLeaveGuard from '../../../hooks/useLeaveGuard';
 import Button from '../../Kit/Button';
 import IconButton from '../../Kit/IconButton';
 import Stack from '../../Kit/Stack';
@@ -17,19 +16,7 @@ const HostBand = ({show}) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const ask = useRequest();
-
-  const toast = useToast();
-
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', ({data}) => {
-        // Ending the show replaces the room with its results.
-        if (data.action.type !== 'REPLACE') {
-          toast.info(t('room.host.stillLive'));
-        }
-      }),
-    [navigation, t, toast],
-  );
+  const leave = useLeaveGuard(true, 'room.host.leave');
 
   const end = async () => {
     const waiting = waitingItems(show).length;
@@ -46,7 +33,7 @@ const HostBand = ({show}) => {
       confirmLabel: t('room.end.confirm'),
     });
     if (agreed && (await ask('show:end', {showId: show.id}))) {
-      navigation.replace('Results', {showId: show.id});
+      leave(() => navigation.replace('Results', {showId: show.id}));
     }
   };
 

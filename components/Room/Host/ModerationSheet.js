@@ -36,7 +36,7 @@ const ModerationSheet = ({showId, person, message, onClose}) => {
       title: t('room.moderate.voidTitle', {name}),
       message: t('room.moderate.voidMessage'),
       confirmLabel: t('room.moderate.voidConfirm'),
-      cancelLabel: t('selling.host.keepBids'),
+      cancelLabel: t('room.host.keepBids'),
     });
     if (agreed) {
       ask('bid:void', {itemId, userId});

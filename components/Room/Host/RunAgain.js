@@ -26,7 +26,7 @@ const RunAgain = ({show, item}) => {
           .unwrap()
           .then(
             ({position}) =>
-              toast.success(t('selling.host.requeued', {number: position})),
+              toast.success(t('room.host.requeued', {number: position})),
             toast.refusal,
           )
       }
