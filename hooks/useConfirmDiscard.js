@@ -1,8 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import useConfirm from './useConfirm';
 
-/** Returns `(edited, close)`, which asks before closing on what was typed. */
-const useConfirmDiscard = () => {
+/**
+ * Returns `(edited, close)`, which asks before closing on what was typed.
+ * `wording` is the key of the question's strings.
+ */
+const useConfirmDiscard = (wording = 'kit.leave') => {
   const {t} = useTranslation();
   const confirm = useConfirm();
 
@@ -10,10 +13,10 @@ const useConfirmDiscard = () => {
     const agreed =
       !edited ||
       (await confirm({
-        title: t('kit.leave.title'),
-        message: t('kit.leave.message'),
-        confirmLabel: t('kit.leave.discard'),
-        cancelLabel: t('kit.leave.stay'),
+        title: t(`${wording}.title`),
+        message: t(`${wording}.message`),
+        confirmLabel: t(`${wording}.discard`),
+        cancelLabel: t(`${wording}.stay`),
         destructive: true,
       }));
     if (agreed) {

@@ -1,30 +1,17 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import useConfirm from './useConfirm';
+import useConfirmDiscard from './useConfirmDiscard';
 
-// Asks before an edited form is left. Returns `leave(navigate)`, which goes
+// Asks before an edited screen is left. Returns `leave(navigate)`, which goes
 // without asking, for use after a save.
-const useLeaveGuard = edited => {
-  const {t} = useTranslation();
+const useLeaveGuard = (edited, wording) => {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard(wording);
   const leaving = useRef(false);
 
-  usePreventRemove(edited, async ({data}) => {
-    const agreed =
-      leaving.current ||
-      (await confirm({
-        title: t('kit.leave.title'),
-        message: t('kit.leave.message'),
-        confirmLabel: t('kit.leave.discard'),
-        cancelLabel: t('kit.leave.stay'),
-        destructive: true,
-      }));
-    if (agreed) {
-      navigation.dispatch(data.action);
-    }
-  });
+  usePreventRemove(edited, ({data}) =>
+    confirmDiscard(!leaving.current, () => navigation.dispatch(data.action)),
+  );
 
   return useCallback(navigate => {
     leaving.current = true;

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Brand, Column, Form, Logo} from '../../assets/css/SignIn.styles';
 import logo from '../../assets/images/logo.png';
+import useKeyboardOpen from '../../hooks/useKeyboardOpen';
 import useLanguage from '../../hooks/useLanguage';
 import useRefusalText from '../../hooks/useRefusalText';
 import Banner from '../Kit/Banner';
@@ -8,7 +9,6 @@ import Button from '../Kit/Button';
 import Screen from '../Kit/Screen';
 import Stack from '../Kit/Stack';
 import Text from '../Kit/Text';
-import useKeyboardOpen from './useKeyboardOpen';
 
 /** What both steps of signing in share. After a refusal, the button is Retry. */
 const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {

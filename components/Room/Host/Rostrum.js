@@ -13,7 +13,7 @@ import LotHeading from '../LotHeading';
 import {itemOf, nextItem} from '../lots';
 import Standing from '../Standing';
 import UpNext from '../UpNext';
-import useKeyboardShown from '../useKeyboardShown';
+import useKeyboardOpen from '../../../hooks/useKeyboardOpen';
 import useRequest from '../useRequest';
 import useResting from '../useResting';
 import useRoom from '../useRoom';
@@ -34,7 +34,7 @@ const Rostrum = ({show, onInspect, onAdd}) => {
   const {t} = useTranslation();
   const {haptics} = useServices();
   const ask = useRequest();
-  const keyboardShown = useKeyboardShown();
+  const keyboardShown = useKeyboardOpen();
   const connected = useSelector(selectConnected);
   const open = itemOf(show, useSelector(selectOpenId));
   const hasBids = useRoom(

@@ -7,7 +7,7 @@ import {itemOf, nextItem} from '../lots';
 import RailButton from '../RailButton';
 import Stage from '../Stage';
 import StreamSignal from '../StreamSignal';
-import useKeyboardShown from '../useKeyboardShown';
+import useKeyboardOpen from '../../../hooks/useKeyboardOpen';
 import useResting from '../useResting';
 import useRoom from '../useRoom';
 import useStream from '../useStream';
@@ -21,7 +21,7 @@ import ViewerSheets from './ViewerSheets';
 const ViewerRoom = ({show}) => {
   const {t} = useTranslation();
   const video = useStream(show, 'subscribe');
-  const keyboardShown = useKeyboardShown();
+  const keyboardShown = useKeyboardOpen();
   const joined = useRoom(room => room.joined);
   const hostLeftAt = useRoom(room => room.hostLeftAt);
   const open = itemOf(show, useSelector(selectOpenId));
