@@ -1,6 +1,7 @@
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
+import CrashGuard from './components/Kit/CrashGuard';
 import KitProvider from './components/Kit/KitProvider';
 import Navigation from './components/Navigation/Navigation';
 import RuntimeRoot from './context/RuntimeRoot';
@@ -16,9 +17,11 @@ const App = ({services}) => (
     <SafeAreaProvider>
       <RuntimeRoot services={services}>
         <Themed>
-          <KitProvider>
-            <Navigation />
-          </KitProvider>
+          <CrashGuard>
+            <KitProvider>
+              <Navigation />
+            </KitProvider>
+          </CrashGuard>
         </Themed>
       </RuntimeRoot>
     </SafeAreaProvider>

@@ -17,6 +17,7 @@ const project = platform => ({
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   testMatch: ['<rootDir>/__tests__/app/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/app/modalDismissal.js'],
   transform: {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },

@@ -97,6 +97,7 @@ export const buildTheme = ({dark, isRtl, width, textScale}) => {
     width,
     maxWidth: 720,
     target: 44,
+    barHeight: 56,
     textScale,
     columns: columnsFor(width, textScale),
     radius: {sm: 8, md: 12, lg: 16, xl: 24, pill: 999},

@@ -8,9 +8,11 @@ import {
 import i18next from 'i18next';
 import {useState} from 'react';
 import {initReactI18next} from 'react-i18next';
-import {Modal} from 'react-native';
+import {Modal, Platform} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import ActionSheet from '../../components/Kit/ActionSheet';
 import Button from '../../components/Kit/Button';
+import CrashGuard from '../../components/Kit/CrashGuard';
 import KitProvider from '../../components/Kit/KitProvider';
 import PhotoViewer from '../../components/Kit/PhotoViewer';
 import Sheet from '../../components/Kit/Sheet';
@@ -86,6 +88,46 @@ test('a question opens from the sheet on top, and the back button declines it', 
   fireEvent(modals()[1], 'requestClose');
   await waitFor(() => expect(onAnswer).toHaveBeenCalledWith(false));
   expect(modals()).toHaveLength(1);
+});
+
+test('on iOS an action waits until its sheet has left the screen', () => {
+  const gone = jest
+    .spyOn(Modal.prototype, 'componentDidUpdate')
+    .mockImplementation(() => {});
+  const share = jest.fn();
+  render(
+    <ActionSheet
+      visible
+      title="Show"
+      actions={[{label: 'Share', onPress: share}]}
+      onClose={jest.fn()}
+    />,
+    {wrapper},
+  );
+  press('Share');
+  expect(share).toHaveBeenCalledTimes(Platform.select({ios: 0, android: 1}));
+
+  fireEvent(modals()[0], 'dismiss');
+  expect(share).toHaveBeenCalledTimes(1);
+  gone.mockRestore();
+});
+
+test('a screen that fails to draw offers Retry, which draws it again', () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let lot;
+  const Fragile = () => <Button label={lot.title} />;
+  render(
+    <CrashGuard>
+      <Fragile />
+    </CrashGuard>,
+    {wrapper},
+  );
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  lot = {title: 'Omega'};
+  press('Retry');
+  expect(screen.getByText('Omega')).toBeOnTheScreen();
+  logged.mockRestore();
 });
 
 test('the photo viewer loads only the photo in view and its neighbours', () => {

@@ -37,6 +37,8 @@ test('a newcomer gets past a wrong code, sets up a profile and stays signed in',
   const code = app.inbox.codeFor('buyer@example.com');
   await phone.field('Code').fill(code === '000000' ? '111111' : '000000');
   await expect(phone.text(/wrong or has expired/)).toBeVisible();
+  await phone.field('Code').pressSequentially('7');
+  await expect(phone.field('Code')).toHaveValue('7');
   await phone.button('Retry').click();
   await phone.field('Code').fill(code);
 
@@ -47,7 +49,10 @@ test('a newcomer gets past a wrong code, sets up a profile and stays signed in',
   await expect(phone.text(/valid phone number/)).toBeVisible();
 
   await phone.field('Display name').fill('Noor');
-  await phone.field('Phone number').fill('5000 0001');
+  await phone.button(/Country code/).click();
+  await phone.field('Search').fill('المانيا');
+  await phone.role('radio', /Germany/).click();
+  await phone.field('Phone number').fill('0151 2345 6789');
   await expect(
     phone.text(/Seen only by a seller whose lot you win/),
   ).toBeVisible();
@@ -56,6 +61,7 @@ test('a newcomer gets past a wrong code, sets up a profile and stays signed in',
   await phone.button('Save and continue').click();
   await phone.tab('Account').click();
   await expect(phone.text('Noor')).toBeVisible();
+  await expect(phone.text(/49 151/)).toBeVisible();
 
   await phone.page.reload();
   await expect(phone.tab('Home')).toBeVisible();

@@ -1,6 +1,7 @@
 import {LIMITS} from '@dallal/rules/limits';
 import {latinDigits} from '@dallal/rules/text';
 import {useState} from 'react';
+import {useTheme} from 'styled-components/native';
 import {CodeEntry, DigitBox, InputRow} from '../../assets/css/Kit/Field.styles';
 import useField from '../../hooks/useField';
 import Field from './Field';
@@ -12,11 +13,15 @@ const DIGITS = LIMITS.codeDigits;
 const CodeField = ({onComplete, ...props}) => {
   const {field, frame, input} = useField(props);
   const {label, invalid, ...entry} = input;
+  const {dark} = useTheme();
   const [focused, setFocused] = useState(false);
   const cursor = Math.min(entry.value.length, DIGITS - 1);
 
   const change = typed => {
-    const code = latinDigits(typed).replace(/\D/g, '').slice(0, DIGITS);
+    const digits = latinDigits(typed).replace(/\D/g, '');
+    // What does not fit after the digits already there is a new code.
+    const isNew = digits.length > DIGITS && digits.startsWith(entry.value);
+    const code = digits.slice(isNew ? entry.value.length : 0).slice(0, DIGITS);
     field.onChange(code);
     if (code.length === DIGITS && code !== entry.value) {
       onComplete(code);
@@ -43,6 +48,7 @@ const CodeField = ({onComplete, ...props}) => {
           aria-label={label}
           inputMode="numeric"
           autoComplete="one-time-code"
+          keyboardAppearance={dark ? 'dark' : 'light'}
           {...entry}
           onChangeText={change}
           onFocus={() => setFocused(true)}

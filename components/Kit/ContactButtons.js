@@ -25,10 +25,10 @@ const ContactButtons = ({person, message}) => {
     (url, address = format.phone(phone)) =>
     async () => {
       if (!(await links.open(url))) {
-        toast.error(t('wins.contact.noApp', {address}));
+        toast.error(t('kit.contact.noApp', {address}));
       }
     };
-  const messageTitle = t('wins.contact.messagePerson', {name});
+  const messageTitle = t('kit.contact.messagePerson', {name});
 
   return (
     <Stack row wrap gap={2}>
@@ -36,15 +36,15 @@ const ContactButtons = ({person, message}) => {
         small
         variant="secondary"
         icon="call"
-        label={t('wins.contact.call')}
-        accessibilityLabel={t('wins.contact.callPerson', {name})}
+        label={t('kit.contact.call')}
+        accessibilityLabel={t('kit.contact.callPerson', {name})}
         onPress={opener(contactLinks.call(phone))}
       />
       <EvenButton
         small
         variant="secondary"
         icon="chatbubble-ellipses"
-        label={t('wins.contact.message')}
+        label={t('kit.contact.message')}
         accessibilityLabel={messageTitle}
         onPress={() => setChoosing(true)}
       />
@@ -54,17 +54,17 @@ const ContactButtons = ({person, message}) => {
         title={messageTitle}
         actions={[
           {
-            label: t('wins.contact.whatsApp'),
+            label: t('kit.contact.whatsApp'),
             icon: 'logo-whatsapp',
             onPress: opener(contactLinks.whatsApp(phone, message)),
           },
           {
-            label: t('wins.contact.sms'),
+            label: t('kit.contact.sms'),
             icon: 'chatbox-outline',
             onPress: opener(contactLinks.sms(phone, message)),
           },
           contactEmail && {
-            label: t('wins.contact.email'),
+            label: t('kit.contact.email'),
             hint: contactEmail,
             icon: 'mail-outline',
             onPress: opener(

@@ -16,13 +16,15 @@ const Input = ({
 }) => {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
+  const direction = ltr ? 'ltr' : directionOf(props.value, theme.direction);
   return (
     <InputBox $invalid={invalid} $focused={focused} style={style}>
       {leading}
       <Entry
         aria-label={label}
         aria-invalid={Boolean(invalid)}
-        dir={ltr ? 'ltr' : directionOf(props.value, theme.direction)}
+        dir={direction}
+        style={{writingDirection: props.dir ?? direction}}
         allowFontScaling={false}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
         placeholderTextColor={theme.colors.placeholder}

@@ -1,8 +1,8 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {InputRow} from '../../assets/css/Kit/Field.styles';
-import {COUNTRIES} from '../../constants/countries';
 import useField from '../../hooks/useField';
+import {countryOptions, HOME_COUNTRY} from '../../utils/countries';
 import {
   diallingCode,
   joinPhone,
@@ -15,9 +15,10 @@ import Select from './Select';
 import Stack from './Stack';
 
 const PhoneField = props => {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
+  const options = useMemo(() => countryOptions(i18n.language), [i18n.language]);
   const {field, frame, input} = useField(props);
-  const [draft, setDraft] = useState({country: COUNTRIES[0], typed: ''});
+  const [draft, setDraft] = useState({country: HOME_COUNTRY, typed: ''});
   // The form's value wins when something else, such as a reset, has changed it.
   const {country, typed} =
     joinPhone(draft) === input.value
@@ -36,11 +37,7 @@ const PhoneField = props => {
           searchable
           label={t('kit.countryCode')}
           shown={leftToRight(diallingCode(country))}
-          options={COUNTRIES.map(code => ({
-            value: code,
-            label: t(`kit.countries.${code}`),
-            hint: leftToRight(diallingCode(code)),
-          }))}
+          options={options}
           value={country}
           onChange={chosen => change({country: chosen, typed})}
         />

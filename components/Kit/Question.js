@@ -1,10 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {ThemeProvider} from 'styled-components/native';
 import {paletteFor} from '../../constants/theme';
+import {useLeaveOverlay} from '../../context/OverlayContext';
 import Button from './Button';
 import Overlay from './Overlay';
 import SheetFrame from './SheetFrame';
 import Text from './Text';
+
+const Answer = ({onPress, ...props}) => {
+  const leave = useLeaveOverlay();
+  return <Button {...props} onPress={() => leave(onPress)} />;
+};
 
 const Question = ({
   title,
@@ -25,12 +31,12 @@ const Question = ({
           onClose={decline}
           footer={
             <>
-              <Button
+              <Answer
                 label={confirmLabel}
                 tone={destructive ? 'danger' : 'brand'}
                 onPress={() => answer(true)}
               />
-              <Button
+              <Answer
                 label={cancelLabel ?? t('kit.cancel')}
                 variant="outline"
                 tone="text"

@@ -19,6 +19,7 @@ const SheetFrame = ({
   footer,
   scroll = true,
   flush,
+  tall,
   children,
 }) => {
   const {t} = useTranslation();
@@ -29,7 +30,7 @@ const SheetFrame = ({
   return (
     <Dock behavior="padding" keyboardVerticalOffset={-bottom} $top={top}>
       <Scrim aria-hidden tabIndex={-1} onPress={close} />
-      <Surface $bottom={bottom} style={entrance}>
+      <Surface $bottom={bottom} $tall={tall} style={entrance}>
         <Head>
           <Stack grow>
             <Text

@@ -1,6 +1,7 @@
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Label} from '../../assets/css/Kit/Controls.styles';
 import {ToastCard, ToastDock} from '../../assets/css/Kit/Sheet.styles';
+import ThemeStage from '../../context/ThemeStage';
 import useEntrance from '../../hooks/useEntrance';
 import Icon from './Icon';
 
@@ -9,12 +10,14 @@ const Toast = ({text, icon, tone}) => {
   const entrance = useEntrance(-24);
   return (
     <ToastDock $top={top} style={entrance}>
-      <ToastCard role="alert">
-        <Icon name={icon} tone={tone} size={22} />
-        <Label variant="label" maxScale={1.6}>
-          {text}
-        </Label>
-      </ToastCard>
+      <ThemeStage>
+        <ToastCard role="alert">
+          <Icon name={icon} tone={tone} size={22} />
+          <Label variant="label" maxScale={1.6}>
+            {text}
+          </Label>
+        </ToastCard>
+      </ThemeStage>
     </ToastDock>
   );
 };

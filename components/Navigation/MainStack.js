@@ -10,34 +10,39 @@ import MutedWords from '../Me/MutedWords';
 import Settings from '../Me/Settings';
 import Reports from '../Operator/Reports';
 import LiveRoom from '../Room/LiveRoom';
+import useLeftoverBids from '../Room/Viewer/useLeftoverBids';
 import ItemEditor from '../Selling/ItemEditor';
 import Results from '../Selling/Results';
 import ShowEditor from '../Selling/ShowEditor';
+import {guardScreen} from './guardScreen';
 import {Navigator, Screen, screenOptions} from './stack';
 import Tabs from './Tabs';
 
 // A link to another show opens a new screen, and leaves the present one be.
 const byShow = ({params}) => params.showId;
 
-const MainStack = () => (
-  <Navigator screenOptions={screenOptions}>
-    <Screen name="Tabs" component={Tabs} />
-    <Screen name="Category" component={Category} />
-    <Screen name="Search" component={Search} />
-    <Screen name="ShowDetail" component={ShowDetail} getId={byShow} />
-    <Screen name="SellerProfile" component={SellerProfile} />
-    <Screen name="Reminders" component={Reminders} />
-    <Screen name="Following" component={Following} />
-    <Screen name="LiveRoom" component={LiveRoom} getId={byShow} />
-    <Screen name="ShowEditor" component={ShowEditor} />
-    <Screen name="ItemEditor" component={ItemEditor} />
-    <Screen name="Results" component={Results} getId={byShow} />
-    <Screen name="Settings" component={Settings} />
-    <Screen name="EditProfile" component={EditProfile} />
-    <Screen name="BlockedUsers" component={BlockedUsers} />
-    <Screen name="MutedWords" component={MutedWords} />
-    <Screen name="Reports" component={Reports} />
-  </Navigator>
-);
+const MainStack = () => {
+  useLeftoverBids();
+  return (
+    <Navigator screenOptions={screenOptions} screenLayout={guardScreen}>
+      <Screen name="Tabs" component={Tabs} />
+      <Screen name="Category" component={Category} />
+      <Screen name="Search" component={Search} />
+      <Screen name="ShowDetail" component={ShowDetail} getId={byShow} />
+      <Screen name="SellerProfile" component={SellerProfile} />
+      <Screen name="Reminders" component={Reminders} />
+      <Screen name="Following" component={Following} />
+      <Screen name="LiveRoom" component={LiveRoom} getId={byShow} />
+      <Screen name="ShowEditor" component={ShowEditor} />
+      <Screen name="ItemEditor" component={ItemEditor} />
+      <Screen name="Results" component={Results} getId={byShow} />
+      <Screen name="Settings" component={Settings} />
+      <Screen name="EditProfile" component={EditProfile} />
+      <Screen name="BlockedUsers" component={BlockedUsers} />
+      <Screen name="MutedWords" component={MutedWords} />
+      <Screen name="Reports" component={Reports} />
+    </Navigator>
+  );
+};
 
 export default MainStack;

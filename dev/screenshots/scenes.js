@@ -78,7 +78,7 @@ export const WALKS = [
       await back();
       await tap('shell.tabs.Won');
       await scene('won');
-      await visit('wins.contact.messagePerson', 'message-seller');
+      await visit('kit.contact.messagePerson', 'message-seller');
       await visit('wins.rating.open', 'rate-seller');
       await tap('shell.tabs.Account');
       await visit('me.rows.Reminders.title', 'reminders');

@@ -14,7 +14,7 @@ export const Bar = styled.View`
 export const BarRow = styled.View`
   flex-direction: row;
   align-items: center;
-  min-height: 56px;
+  min-height: ${({theme}) => theme.barHeight}px;
   padding: ${space(1)} ${space(2)};
 `;
 

@@ -15,6 +15,7 @@ export const Dock = styled.KeyboardAvoidingView`
 
 export const Surface = styled(Animated.View)`
   ${column}
+  flex-grow: ${({$tall}) => ($tall ? 1 : 0)};
   flex-shrink: 1;
   padding-bottom: ${({$bottom}) => $bottom}px;
   border-top-left-radius: ${radius('xl')};
@@ -43,14 +44,22 @@ export const Content = styled.ScrollView.attrs(({theme, $flush}) => ({
   flex-grow: 0;
 `;
 
+export const Choices = styled.FlatList.attrs({
+  keyboardShouldPersistTaps: 'handled',
+  initialNumToRender: 20,
+})`
+  flex: 1;
+`;
+
 export const Foot = styled.View`
   gap: ${space(2)};
   padding: ${space(1)} ${space(4)} ${space(4)};
 `;
 
+// Under the top bar, and far from the bid buttons and the keyboard.
 export const ToastDock = styled(Animated.View)`
   position: absolute;
-  top: ${({theme, $top}) => $top + theme.space(2)}px;
+  top: ${({theme, $top}) => $top + theme.barHeight + theme.space(3)}px;
   right: ${space(3)};
   left: ${space(3)};
   align-items: center;
