@@ -232,7 +232,8 @@ test('a maximum left before the show bids for the buyer, but not past the budget
   await phone.field('Your maximum').fill('1,250');
   await phone.button('1,250.000 KWD').click();
   await phone.button('Save maximum').click();
-  await expect(phone.button('Change your maximum')).toBeVisible();
+  await phone.button('Yes, up to 1,250.000 KWD').click();
+  await expect(phone.text(/We'll stop at .300\.000/)).toBeVisible();
   assert.equal((await stored()).items[0].myMaximum, '1250.000');
 
   await seller.post(`/shows/${show.id}/start`);
@@ -250,7 +251,7 @@ test('a maximum left before the show bids for the buyer, but not past the budget
   assert.equal(passed.leaderName, 'Rival');
 });
 
-test('a maximum can be withdrawn', async () => {
+test('a maximum can be withdrawn, and a lost answer is found out', async () => {
   const {phone, stored} = await visitShow('Nasser');
 
   await phone.button(/Watch 1/).click();
@@ -258,10 +259,14 @@ test('a maximum can be withdrawn', async () => {
   await phone.field('Your maximum').fill('180');
   await phone.button('Save maximum').click();
   await phone.button('Change your maximum').click();
+  phone.line.stallReplies();
   await phone.button('Withdraw maximum').click();
+  await expect.poll(async () => (await stored()).items[0].myMaximum).toBeNull();
+  phone.line.cut();
+  await expect(phone.text(/^Maximum not confirmed/)).toBeVisible();
+  phone.line.mend();
 
   await expect(phone.button('Set a secret maximum')).toBeVisible();
-  assert.equal((await stored()).items[0].myMaximum, null);
 });
 
 test('a maximum that reaches the server late is not kept', async () => {
@@ -276,7 +281,7 @@ test('a maximum that reaches the server late is not kept', async () => {
   await app.advance(10_000);
   await phone.button('Save maximum').click();
 
-  await expect(phone.text(/didn't arrive in time/)).toBeVisible();
+  await expect(phone.text(/your maximum hasn't changed/)).toBeVisible();
   await expect(phone.field('Your maximum')).toHaveValue('900');
   assert.equal((await stored()).items[0].myMaximum, '180.000');
 });

@@ -63,7 +63,7 @@ test('a winner calls the seller, or sends a message that is already written', as
   await phone.button('Call Faisal').click();
   assert.equal((await lastOpened(phone)).href, `tel:${seller.phone}`);
 
-  const text = `Hello Faisal, this is Noor. I won "${TITLE}" for 105.000 KWD in your show on Dallal. How shall we arrange payment and collection?`;
+  const text = `Hello Faisal, this is Noor. I won “${TITLE}” for 105.000 KWD in your show on Dallal. How shall we arrange payment and collection?`;
   for (const [way, address, query] of [
     ['WhatsApp', 'whatsapp://send', {phone: seller.phone.slice(1), text}],
     ['Text message', `sms:${seller.phone}`, {body: text}],

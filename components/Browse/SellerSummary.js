@@ -36,11 +36,11 @@ const SellerSummary = ({seller, onUnblock}) => {
             value: ratingCount > 0 ? ratingAvg.toFixed(1) : '–',
           },
           {
-            label: t('browse.seller.ratings'),
+            label: t('browse.seller.ratingCount', {count: ratingCount}),
             value: groupDigits(String(ratingCount)),
           },
           {
-            label: t('browse.seller.followers'),
+            label: t('browse.seller.followers', {count: followerCount}),
             value: groupDigits(String(followerCount)),
           },
         ]}

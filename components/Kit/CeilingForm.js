@@ -13,7 +13,13 @@ import Stack from './Stack';
 import useCeiling from './useCeiling';
 
 /** Sets or removes a private amount that a buyer will not go past. */
-const CeilingForm = ({hint, onDone, children, ...ceiling}) => {
+const CeilingForm = ({
+  hint,
+  isMeant = () => true,
+  onDone,
+  children,
+  ...ceiling
+}) => {
   const {show, heldIn, wording} = ceiling;
   const {currency} = show;
   const current = heldIn(show);
@@ -24,7 +30,11 @@ const CeilingForm = ({hint, onDone, children, ...ceiling}) => {
     defaultValues: {amount: current ?? ''},
   });
 
-  const submit = ({amount}) => sending || send(amount).then(setSaved);
+  const submit = async ({amount}) => {
+    if (!sending && (await isMeant(amount))) {
+      setSaved(await send(amount));
+    }
+  };
 
   // An effect, so that a late answer cannot close a sheet that was opened since.
   useEffect(() => {

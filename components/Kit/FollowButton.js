@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {useServices} from '../../context/ServicesContext';
 import useMe from '../../hooks/useMe';
 import useSavedSwitch from '../../hooks/useSavedSwitch';
-import {registerDevice} from '../../store/api/alerts';
+import {offerAlerts} from '../../store/api/alerts';
 import {useSetFollowMutation} from '../../store/api/browse';
 import Button from './Button';
 
@@ -16,7 +15,6 @@ const FollowButton = ({
   style,
 }) => {
   const {t} = useTranslation();
-  const {permissions} = useServices();
   const dispatch = useDispatch();
   const me = useMe();
   const [setFollow] = useSetFollowMutation();
@@ -24,12 +22,9 @@ const FollowButton = ({
     setFollow({sellerId: seller.id, on}),
   );
 
-  // Following is still of use without alerts, so a refusal passes in silence.
-  const follow = async () => {
+  const follow = () => {
     choose(true);
-    if ((await permissions.request('notifications')) === 'granted') {
-      dispatch(registerDevice());
-    }
+    dispatch(offerAlerts());
   };
 
   if (seller.deleted || seller.id === me.id) {

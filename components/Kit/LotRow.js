@@ -5,10 +5,10 @@ import {LotBody, LotFrame} from '../../assets/css/Kit/Lot.styles';
 import useFormat from '../../hooks/useFormat';
 import {isUndecided, priceOf} from '../../utils/lots';
 import Badge from './Badge';
+import LotStatus from './LotStatus';
 import Photo from './Photo';
 import Price from './Price';
 import Stack from './Stack';
-import StatusPill from './StatusPill';
 import Text from './Text';
 
 const LotRow = ({
@@ -37,7 +37,7 @@ const LotRow = ({
               numberOfLines={1}>
               {caption ?? t('kit.lot.number', {number})}
             </Label>
-            {item.status !== 'pending' && <StatusPill status={item.status} />}
+            <LotStatus item={item} />
           </Stack>
           <Text variant="label" weight="semibold" numberOfLines={2}>
             {item.title}

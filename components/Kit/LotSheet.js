@@ -8,10 +8,10 @@ import Badge from './Badge';
 import Button from './Button';
 import CallStar from './CallStar';
 import Figures from './Figures';
+import LotStatus from './LotStatus';
 import MaximumSheet from './MaximumSheet';
 import Sheet from './Sheet';
 import Stack from './Stack';
-import StatusPill from './StatusPill';
 import Text from './Text';
 
 const LotSheet = ({show, item, number, planning, onClose}) => {
@@ -41,7 +41,7 @@ const LotSheet = ({show, item, number, planning, onClose}) => {
         <Gallery urls={item.photoUrls} label={item.title} height={size(230)} />
       )}
       <Text variant="heading">{item.title}</Text>
-      {!pending && <StatusPill status={item.status} />}
+      <LotStatus item={item} />
       {pending && item.reserve !== 'none' && (
         <Badge icon="shield-outline" label={t('kit.lot.hasReserve')} />
       )}

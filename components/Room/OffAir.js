@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
-import useMe from '../../hooks/useMe';
 import EmptyState from '../Kit/EmptyState';
 import Screen from '../Kit/Screen';
 import useWonLink from './useWonLink';
@@ -19,9 +18,8 @@ const OffAir = ({show, hosting}) => {
   const format = useFormat();
   const navigation = useNavigation();
   const wonLink = useWonLink();
-  const me = useMe();
   const {id: showId, status} = show;
-  const wins = show.items.filter(({winnerId}) => winnerId === me.id).length;
+  const wins = show.items.filter(({won}) => won).length;
 
   const link = (key, screen) => ({
     label: t(`room.offAir.${key}`),

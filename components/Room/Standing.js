@@ -11,7 +11,7 @@ const LOOKS = {
   sending: {icon: 'paper-plane-outline'},
   doubted: {icon: 'help-circle', fill: 'warning'},
   winning: {icon: 'checkmark-circle', fill: 'success'},
-  outbid: {icon: 'arrow-up-circle', fill: 'danger'},
+  outbid: {icon: 'alert-circle', fill: 'danger'},
 };
 
 const Leader = props => {

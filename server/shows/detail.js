@@ -15,7 +15,11 @@ import {
 
 const amount = z.string().nullable();
 
-const BuyersItem = Item.extend({myMaximum: amount, called: z.boolean()});
+const BuyersItem = Item.extend({
+  myMaximum: amount,
+  called: z.boolean(),
+  won: z.boolean(),
+});
 
 export const SharedShow = Show.extend({shareUrl: z.string().nullable()});
 
@@ -37,7 +41,8 @@ const readBuyersPart = async (db, show, user) => ({
   items: await db.rows(
     `SELECT ${ITEM_COLUMNS},
        (SELECT amount FROM maximums WHERE item_id = i.id AND user_id = $2) AS my_maximum,
-       (SELECT true FROM calls WHERE item_id = i.id AND user_id = $2) IS NOT NULL AS called
+       (SELECT true FROM calls WHERE item_id = i.id AND user_id = $2) IS NOT NULL AS called,
+       (i.winner_id = $2 AND i.fell_through_at IS NULL) IS TRUE AS won
      FROM items i WHERE show_id = $1 ORDER BY position`,
     [show.id, user.id],
   ),

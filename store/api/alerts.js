@@ -21,3 +21,12 @@ export const alertsApi = api.injectEndpoints({
 
 export const registerDevice = () =>
   alertsApi.endpoints.registerDevice.initiate(undefined, {track: false});
+
+/** Asks for notifications where they would help but are not promised, so a refusal passes in silence. */
+export const offerAlerts =
+  () =>
+  async (dispatch, getState, {services}) => {
+    if ((await services.permissions.request('notifications')) === 'granted') {
+      dispatch(registerDevice());
+    }
+  };

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {AppState} from 'react-native';
 import {scheduleReminders} from '../../service/reminders';
 import {alertsApi, registerDevice} from '../api/alerts';
-import {selectIsOnShow} from '../room/selectors';
+import {selectRoomTells} from '../room/selectors';
 import {selectHasProfile, selectMe, selectToken} from '../session';
 import {selectLocale} from '../settings';
 import {stopAll, watch} from './watch';
@@ -86,7 +86,7 @@ export const followAlerts = ({store, services, connection, i18n}) => {
     connection.on('alert', alert => {
       const isSeen =
         AppState.currentState === 'active' &&
-        selectIsOnShow(store.getState(), alert);
+        selectRoomTells(store.getState(), alert);
       if (!isSeen && Date.parse(alert.expiresAt) > connection.serverNow()) {
         inTurn(() => show(alert));
       }

@@ -19,7 +19,7 @@ export const selectWonId = ({room}) =>
   isWonBy(room.lot, room.userId) ? room.lot.itemId : null;
 
 /** Whether the room in front already says what an alert would. */
-export const selectIsOnShow = ({room}, {kind, collapseKey}) =>
+export const selectRoomTells = ({room}, {kind, collapseKey}) =>
   room.inFront &&
   ((kind === 'live' && collapseKey.endsWith(room.showId)) ||
     (kind === 'won' &&
@@ -41,8 +41,11 @@ const spentIn = (show, results, userId) =>
     show.currency,
   );
 
-const withOutcome = (item, {status, winnerId, finalPrice}) =>
-  item.status === status ? item : {...item, status, winnerId, finalPrice};
+// A fetched outcome is the newer: a sale can fall through or be made after the hammer.
+const withOutcome = (item, {status, winnerId, finalPrice}, userId) =>
+  isUndecided(item)
+    ? {...item, status, winnerId, finalPrice, won: winnerId === userId}
+    : item;
 
 /** The fetched show, brought up to date with what the room has heard. No bid changes it. */
 export const selectLiveShow = createSelector(
@@ -58,7 +61,7 @@ export const selectLiveShow = createSelector(
     const isNew = details && !show.items.some(({id}) => id === details.id);
     const items = (isNew ? [...show.items, details] : show.items).map(item => {
       if (results[item.id]) {
-        return withOutcome(item, results[item.id]);
+        return withOutcome(item, results[item.id], userId);
       }
       return item.id === openId
         ? {...item, ...(details?.id === openId && details), status: 'open'}

@@ -29,7 +29,7 @@ const SellerBand = ({show}) => {
   return (
     <>
       <IconButton
-        icon="chevron-back"
+        icon="arrow-back"
         tone="white"
         label={t('room.leave')}
         onPress={() => navigation.goBack()}

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {isUndecided} from '../../../utils/lots';
 import BudgetSheet from '../../Kit/BudgetSheet';
 import LotList from '../../Kit/LotList';
 import LotSheet from '../../Kit/LotSheet';
@@ -6,6 +7,11 @@ import MaximumSheet from '../../Kit/MaximumSheet';
 import Sheet from '../../Kit/Sheet';
 import {itemOf, numberOf} from '../lots';
 import PersonSheet from '../PersonSheet';
+
+const toComeFirst = items => [
+  ...items.filter(isUndecided),
+  ...items.filter(item => !isUndecided(item)),
+];
 
 /** The sheet that is open. One about a lot keeps to that lot when the show moves on. */
 const ViewerSheets = ({show, sheet, onClose}) => {
@@ -18,14 +24,14 @@ const ViewerSheets = ({show, sheet, onClose}) => {
         scroll={false}
         title={t('room.rail.lots')}
         onClose={onClose}>
-        <LotList show={show} />
+        <LotList show={show} items={toComeFirst(show.items)} />
       </Sheet>
       <BudgetSheet
         visible={sheet?.name === 'budget'}
         show={show}
         onClose={onClose}
       />
-      {item && sheet.name === 'maximum' && (
+      {item && sheet.name === 'maximum' && isUndecided(item) && (
         <MaximumSheet visible show={show} item={item} onClose={onClose} />
       )}
       {item && sheet.name === 'lot' && (
