@@ -45,8 +45,18 @@ const firstWorking = async addresses => {
 const POSTGRES_URL =
   process.env.DATABASE_URL || (await firstWorking(usualAddresses(process.env)));
 
-export const urlOfDatabase = name =>
-  POSTGRES_URL.replace(DATABASE_IN_URL, `$1/${name}`);
+export const urlOfDatabase = name => {
+  // pg also takes a login with no host after it, which URL does not.
+  const isAddress =
+    /^postgres(ql)?:\/\//.test(POSTGRES_URL) &&
+    URL.canParse(POSTGRES_URL.replace('@/', '@host/'));
+  if (!isAddress) {
+    throw new Error(
+      'DATABASE_URL is not a PostgreSQL address.\nUnset it, or write it as postgres://user:password@host:5432, with any # / or ? in the password percent-encoded',
+    );
+  }
+  return POSTGRES_URL.replace(DATABASE_IN_URL, `$1/${name}`);
+};
 
 const explain = error => {
   const {host, port, user} = new pg.Client(POSTGRES_URL);
@@ -78,13 +88,8 @@ const createDatabase = name =>
 
 /** Gives the address of the database that DATABASE_URL names, or else of dallal_dev. Creates it if need be. */
 export const prepareDevDatabase = async () => {
-  const given = process.env.DATABASE_URL;
-  if (given && !/^postgres(ql)?:\/\//.test(given)) {
-    throw new Error(
-      'DATABASE_URL is not a PostgreSQL address.\nUnset it, or write it as postgres://user:password@host:5432',
-    );
-  }
-  const name = given?.match(DATABASE_IN_URL)?.[2] || DEV_DATABASE;
+  const name =
+    process.env.DATABASE_URL?.match(DATABASE_IN_URL)?.[2] || DEV_DATABASE;
   await run(urlOfDatabase(name), 'SELECT').catch(error =>
     error.code === NO_SUCH_DATABASE
       ? createDatabase(decodeURI(name))

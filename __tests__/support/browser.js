@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {expect as impatientExpect} from '@playwright/test';
-import {bundlePreview} from '../../dev/preview/bundle.js';
 import {addPreview} from '../../dev/preview/routes.js';
+import {loadBundle} from './browserBundle.js';
 import {launchChromium} from './browserChromium.js';
 import {openPhone} from './browserPhone.js';
 import {startServer} from './server.js';
@@ -10,7 +10,7 @@ export const expect = impatientExpect.configure({timeout: 20_000});
 
 /** The real server, as `startServer` gives it, with the real app on as many phones as a test opens. */
 export const startApp = async options => {
-  const files = await bundlePreview();
+  const files = await loadBundle();
   const browser = await launchChromium();
   const server = await startServer({
     ...options,

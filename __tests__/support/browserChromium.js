@@ -14,15 +14,36 @@ const USUAL_PLACES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
-const findChromium = () => {
+// Each phone is a window, and a window's address bar costs more to draw than the app does.
+// The list replaces Playwright's, so it ends with those of Playwright's that matter here.
+const UNWANTED_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
+export const findChromium = () => {
   const onPath = process.env.PATH.split(path.delimiter).flatMap(folder =>
     NAMES.map(name => path.join(folder, name)),
   );
-  const found =
-    process.env.CHROMIUM_PATH || [...onPath, ...USUAL_PLACES].find(existsSync);
+  const named = process.env.CHROMIUM_PATH;
+  const found = (named ? [named] : [...onPath, ...USUAL_PLACES]).find(
+    existsSync,
+  );
   if (!found) {
     throw new Error(
-      'Chromium was not found. Install it, or set CHROMIUM_PATH to its program.',
+      `Chromium was not found${named ? ` at ${named}` : ''}.\nInstall it or Chrome, or say where it is: CHROMIUM_PATH=/path/to/chromium`,
     );
   }
   return found;
@@ -46,6 +67,7 @@ export const launchChromium = () =>
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${UNWANTED_FEATURES}`,
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',

@@ -4,10 +4,20 @@ import net from 'node:net';
 /** How PostgreSQL says that it is ready again, outside any transaction. */
 const READY_AND_IDLE = Buffer.from('Z\0\0\0\x05I');
 
+/** Where `address` listens. PostgreSQL's may name the folder of its socket in place of a host. */
+const placeOf = address => {
+  const {hostname, port, searchParams} = new URL(address);
+  const host = searchParams.get('host') ?? decodeURIComponent(hostname);
+  const number = port || searchParams.get('port') || 5432;
+  return host.startsWith('/')
+    ? {path: `${host}/.s.PGSQL.${number}`}
+    : {host, port: number, noDelay: true};
+};
+
 /** A TCP relay in front of `targetUrl`, which can fail as a network does. Its `url` takes the target's place. */
 export const openRelay = async targetUrl => {
   const links = new Set();
-  let target = new URL(targetUrl);
+  let target = placeOf(targetUrl);
   let condition = 'sound';
   let trap;
 
@@ -21,11 +31,7 @@ export const openRelay = async targetUrl => {
     links.forEach(link => link.ends.forEach(end => end.pause()));
 
   const carry = client => {
-    const server = net.connect({
-      host: target.hostname,
-      port: target.port || 5432,
-      noDelay: true,
-    });
+    const server = net.connect(target);
     const link = {server, ends: [client, server]};
     let trapped;
     links.add(link);
@@ -64,6 +70,7 @@ export const openRelay = async targetUrl => {
   await once(listener.listen(0, '127.0.0.1'), 'listening');
   const url = new URL(targetUrl);
   url.host = `127.0.0.1:${listener.address().port}`;
+  ['host', 'port'].forEach(name => url.searchParams.delete(name));
 
   return {
     url: url.href,
@@ -91,7 +98,7 @@ export const openRelay = async targetUrl => {
     },
     /** Sends new links elsewhere, as a load balancer would. */
     pointAt(otherUrl) {
-      target = new URL(otherUrl);
+      target = placeOf(otherUrl);
     },
     close() {
       cut();
