@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import {once} from 'node:events';
 import {after, test} from 'node:test';
 import {createOutbox} from '../../server/room/outbox.js';
 import {startServer} from '../support/server.js';
@@ -13,13 +12,8 @@ const outboxFor = async (context, count) => {
   const users = await Promise.all(
     Array.from({length: Math.ceil(count / 20)}, () => server.person('Viewer')),
   );
-  const connect = n => users[n % users.length].connect();
-  const [first, [, link]] = await Promise.all([
-    connect(0),
-    once(server.http.server, 'upgrade'),
-  ]);
   const clients = await Promise.all(
-    Array.from({length: count}, (_, n) => (n === 0 ? first : connect(n))),
+    Array.from({length: count}, (_, n) => users[n % users.length].connect()),
   );
   const sockets = clients.map(client =>
     server.sockets.io.sockets.sockets.get(client.socket.id),
@@ -34,7 +28,7 @@ const outboxFor = async (context, count) => {
     clients,
     sockets,
     members: [...members.values()],
-    link,
+    link: sockets[0].request.socket,
   };
 };
 

@@ -18,10 +18,6 @@ export const createSockets = ({http, clock, log}) => {
     pingTimeout: 7000,
     connectTimeout: 15_000,
   });
-  // Each connection would otherwise keep its first HTTP request, which nothing reads.
-  io.engine.on('connection', connection => {
-    connection.request = null;
-  });
   const events = new Map();
   const usualRate = createRateLimit(LIMITS.eventRate);
 
