@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
-import {audit} from '../support/audit.js';
+import {audit} from '../../dev/audit.js';
 import {
   createEngines,
   insertShow,

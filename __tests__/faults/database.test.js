@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {createClient} from '../../dev/client.js';
+import {until} from '../../dev/waiting.js';
 import {openCluster} from '../support/cluster.js';
 import {outcomeOf} from '../support/headlessPhone.js';
 import {stageLot, startStorm} from '../support/storm.js';
-import {until} from '../support/waiting.js';
 
 const cluster = await openCluster();
 after(cluster.close);

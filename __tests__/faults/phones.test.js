@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, describe, test} from 'node:test';
+import {until} from '../../dev/waiting.js';
 import {openCluster} from '../support/cluster.js';
 import {outcomeOf} from '../support/headlessPhone.js';
 import {startStorm} from '../support/storm.js';
-import {until} from '../support/waiting.js';
 
 const HOUR_MS = 3_600_000;
 const SURE_TO_LEAD = 100_000;

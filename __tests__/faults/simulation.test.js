@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {audit} from '../support/audit.js';
+import {audit} from '../../dev/audit.js';
 import {openBareDatabase} from '../support/engines.js';
 import {playShow} from '../support/simulation.js';
 

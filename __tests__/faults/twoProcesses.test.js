@@ -3,11 +3,11 @@ import {after, test} from 'node:test';
 import {LIMITS} from '@dallal/rules/limits';
 import {ANTI_SNIPE_MS} from '@dallal/rules/lot';
 import {createClient} from '../../dev/client.js';
+import {until} from '../../dev/waiting.js';
 import {openCluster} from '../support/cluster.js';
 import {outcomeOf} from '../support/headlessPhone.js';
 import {startSmtp} from '../support/smtp.js';
 import {stageLot, startStorm} from '../support/storm.js';
-import {until} from '../support/waiting.js';
 
 const smtp = await startSmtp();
 const cluster = await openCluster({SMTP_URL: `smtp://127.0.0.1:${smtp.port}`});

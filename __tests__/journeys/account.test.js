@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
 import {links} from '@dallal/rules/links';
 import {reminderTime} from '@dallal/rules/shows';
+import {draftShow} from '../../dev/shows.js';
 import {expect, startApp} from '../support/browser.js';
-import {draftShow} from '../support/shows.js';
 
 const HOUR = 3_600_000;
 

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
 import {LIMITS} from '@dallal/rules/limits';
 import {links} from '@dallal/rules/links';
+import {draftShow, liveShow} from '../../dev/shows.js';
+import {until} from '../../dev/waiting.js';
 import {expect, startApp} from '../support/browser.js';
-import {draftShow, liveShow} from '../support/shows.js';
-import {until} from '../support/waiting.js';
 
 const HOUR_MS = 3_600_000;
 

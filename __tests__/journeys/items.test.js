@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
 import sharp from 'sharp';
+import {draftShow, liveShow, plainPicture} from '../../dev/shows.js';
 import {expect, startApp} from '../support/browser.js';
 import {loseNextReply, sellerPhone} from '../support/browserSeller.js';
-import {draftShow, liveShow, plainPicture} from '../support/shows.js';
 
 let app;
 before(async () => (app = await startApp()));

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
 import {links} from '@dallal/rules/links';
+import {draftShow, liveShow} from '../../dev/shows.js';
 import {expect, startApp} from '../support/browser.js';
-import {draftShow, liveShow} from '../support/shows.js';
 
 let app;
 let operator;
@@ -67,6 +67,9 @@ test('a report reaches the operator as the show then stood, and the show is stop
   ]) {
     await expect(desk.text(text)).toBeVisible();
   }
+  await desk.button('See the show as it is now').click();
+  await expect(desk.text('Watch 1')).toBeVisible();
+  await desk.button('Back').click();
   await choose(desk, 'Stop show', 'Stop this show?');
   await desk.button('Stop show').click();
   await expect(desk.text('No open reports')).toBeVisible();
@@ -103,7 +106,7 @@ test('a suspension takes the message down, tells the user why, is recorded and c
   await desk.button('Suspend account').click();
 
   await expect(phone.text('Your account is suspended')).toBeVisible();
-  await expect(phone.text('Asking buyers for money')).toBeVisible();
+  await expect(phone.text('Reason: Asking buyers for money')).toBeVisible();
   assert.deepEqual((await host.hear('chat:removed')).messageIds, [message.id]);
 
   await desk.tab('Suspended').click();
@@ -123,6 +126,8 @@ test('a dismissed report leaves the queue and changes nothing', async () => {
     reason: 'Outbid me',
   });
   const desk = await openQueue();
+  await desk.button('Dismiss').click();
+  await expect(desk.text('Dismiss the report about Salem?')).toBeVisible();
   await desk.button('Dismiss').click();
   await expect(desk.text('No open reports')).toBeVisible();
   assert.equal((await salem.get('/me')).displayName, 'Salem');

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
+import {draftShow, liveShow} from '../../dev/shows.js';
 import {expect, startApp} from '../support/browser.js';
 import {loseNextReply, sellerPhone} from '../support/browserSeller.js';
-import {draftShow, liveShow} from '../support/shows.js';
 
 let app;
 before(async () => (app = await startApp()));
@@ -103,6 +103,9 @@ test('a sale that fell through goes to the next bidder only once they accept', a
   await phone.button('Yes, it fell through').click();
   await expect(lot('Omega')).toContainText('Fell through');
 
+  await phone.tab('Left over').click();
+  await expect(phone.role('group')).toHaveText([/Omega/, /Rolex/, /Seiko/]);
+  await phone.tab('By item').click();
   await press('Omega', 'Second chance');
   await expect(phone.text('Offer it for 120.000 KWD?')).toBeVisible();
   await phone.button('Send offer').click();

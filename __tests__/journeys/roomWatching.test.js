@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
+import {draftShow} from '../../dev/shows.js';
 import {expect, startApp} from '../support/browser.js';
 import {stageRoom} from '../support/liveRoom.js';
-import {draftShow} from '../support/shows.js';
 
 let app;
 before(async () => (app = await startApp()));

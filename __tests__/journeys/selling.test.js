@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
+import {draftShow, liveShow} from '../../dev/shows.js';
 import {expect, startApp} from '../support/browser.js';
 import {loseNextReply, sellerPhone} from '../support/browserSeller.js';
-import {draftShow, liveShow} from '../support/shows.js';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
 import {links} from '@dallal/rules/links';
+import {liveShow} from '../../dev/shows.js';
 import {expect, startApp} from '../support/browser.js';
-import {liveShow} from '../support/shows.js';
 
 const TITLE = 'Omega & box #2, 100% gold?';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
+import {audit} from '../../dev/audit.js';
 import {
   enter,
   OK,
@@ -9,7 +10,6 @@ import {
   untilQueued,
   whileLocked,
 } from '../support/auction.js';
-import {audit} from '../support/audit.js';
 import {startServer} from '../support/server.js';
 
 const server = await startServer();

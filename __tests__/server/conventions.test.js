@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
+import {draftShow} from '../../dev/shows.js';
 import {HOUR} from '../support/sales.js';
 import {startServer} from '../support/server.js';
-import {draftShow} from '../support/shows.js';
 
 const server = await startServer();
 const seller = await server.person('Salem');

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {randomUUID} from 'node:crypto';
 import {LIMITS} from '@dallal/rules/limits';
+import {draftShow, liveShow} from '../../dev/shows.js';
 import {enter} from '../support/auction.js';
 import {
   outcomeOf,
@@ -10,7 +11,6 @@ import {
   scheduledShow,
 } from '../support/sales.js';
 import {startServer} from '../support/server.js';
-import {draftShow, liveShow} from '../support/shows.js';
 
 const server = await startServer();
 after(() => server.stop());

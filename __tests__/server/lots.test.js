@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {audit} from '../../dev/audit.js';
+import {draftShow} from '../../dev/shows.js';
+import {until} from '../../dev/waiting.js';
 import {OK, readMetric, stageShow} from '../support/auction.js';
-import {audit} from '../support/audit.js';
 import {startServer} from '../support/server.js';
-import {draftShow} from '../support/shows.js';
-import {until} from '../support/waiting.js';
 
 const server = await startServer();
 after(server.stop);

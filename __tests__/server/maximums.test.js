@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {audit} from '../../dev/audit.js';
+import {draftShow} from '../../dev/shows.js';
 import {enter, OK, stageShow} from '../support/auction.js';
-import {audit} from '../support/audit.js';
 import {startServer} from '../support/server.js';
-import {draftShow} from '../support/shows.js';
 
 const server = await startServer();
 after(server.stop);

@@ -3,8 +3,8 @@ import {once} from 'node:events';
 import {createServer} from 'node:net';
 import {after, test} from 'node:test';
 import {administer} from '../../dev/database.js';
+import {until} from '../../dev/waiting.js';
 import {startServer} from '../support/server.js';
-import {until} from '../support/waiting.js';
 
 const freePort = async () => {
   const probe = createServer().listen(0, '127.0.0.1');

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {until} from '../../dev/waiting.js';
 import {createOutbox} from '../../server/room/outbox.js';
 import {startServer} from '../support/server.js';
-import {until} from '../support/waiting.js';
 
 const server = await startServer();
 after(server.stop);

@@ -9,10 +9,10 @@ import {LIMITS} from '@dallal/rules/limits';
 import {thumbnailOf} from '@dallal/rules/photos';
 import sharp from 'sharp';
 import {photoForm} from '../../dev/client.js';
+import {draftShow, plainPicture} from '../../dev/shows.js';
+import {until} from '../../dev/waiting.js';
 import {createTurns} from '../../server/photos/turns.js';
 import {startServer} from '../support/server.js';
-import {draftShow, plainPicture} from '../support/shows.js';
-import {until} from '../support/waiting.js';
 
 const server = await startServer({environment: {LOG_LEVEL: 'silent'}});
 const seller = await server.person('Seller');

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {liveShow} from '../../dev/shows.js';
+import {until} from '../../dev/waiting.js';
 import {createSocketPush} from '../../server/alerts/socketPush.js';
 import {startPeer} from '../support/auction.js';
 import {
@@ -11,8 +13,6 @@ import {
   scheduledShow,
 } from '../support/sales.js';
 import {startServer} from '../support/server.js';
-import {liveShow} from '../support/shows.js';
-import {until} from '../support/waiting.js';
 
 let gateway;
 const server = await startServer({

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import fc from 'fast-check';
+import {liveShow} from '../../dev/shows.js';
+import {until} from '../../dev/waiting.js';
 import {stageEvening} from '../support/evening.js';
 import {SEED} from '../support/property.js';
 import {
@@ -10,8 +12,6 @@ import {
   registerDevice,
 } from '../support/sales.js';
 import {startServer} from '../support/server.js';
-import {liveShow} from '../support/shows.js';
-import {until} from '../support/waiting.js';
 
 const ROUNDS = Number(process.env.RACE_ROUNDS ?? 4);
 

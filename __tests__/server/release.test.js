@@ -9,11 +9,11 @@ import {LIMITS} from '@dallal/rules/limits';
 import {createClient, photoForm, signIn} from '../../dev/client.js';
 import {createThrowawayDatabase} from '../../dev/database.js';
 import {spawnServer} from '../../dev/process.js';
+import {liveShow} from '../../dev/shows.js';
+import {until} from '../../dev/waiting.js';
 import {createSmtpSender} from '../../server/accounts/smtp.js';
-import {liveShow} from '../support/shows.js';
 import {startSmtp} from '../support/smtp.js';
 import {listenTo} from '../support/socket.js';
-import {until} from '../support/waiting.js';
 
 const SMALL_HEAP = ['--max-old-space-size=128'];
 const [database, smtp] = await Promise.all([

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {LIMITS} from '@dallal/rules/limits';
+import {draftShow} from '../../dev/shows.js';
+import {until} from '../../dev/waiting.js';
 import {hashToken} from '../../server/accounts/sessions.js';
 import {enter, OK, stageShow} from '../support/auction.js';
 import {startServer} from '../support/server.js';
-import {draftShow} from '../support/shows.js';
-import {until} from '../support/waiting.js';
 
 const server = await startServer({
   videoIssuer: {issue: ({role, userId}) => ({pass: `${role} ${userId}`})},

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {draftShow, liveShow} from '../../dev/shows.js';
 import {
   allRows,
   outcomeOf,
@@ -8,7 +9,6 @@ import {
   scheduledShow,
 } from '../support/sales.js';
 import {startServer} from '../support/server.js';
-import {draftShow, liveShow} from '../support/shows.js';
 
 const server = await startServer();
 after(() => server.stop());

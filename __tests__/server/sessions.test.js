@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {LIMITS} from '@dallal/rules/limits';
+import {until} from '../../dev/waiting.js';
 import {startServer} from '../support/server.js';
-import {until} from '../support/waiting.js';
 
 const DAY_MS = 86_400_000;
 const server = await startServer();

@@ -3,6 +3,7 @@ import {after, test} from 'node:test';
 import {randomUUID} from 'node:crypto';
 import {CATEGORIES} from '@dallal/rules/catalogue';
 import {LIMITS} from '@dallal/rules/limits';
+import {draftShow, liveShow} from '../../dev/shows.js';
 import {
   allRows,
   HOUR,
@@ -13,7 +14,6 @@ import {
   scheduledShow,
 } from '../support/sales.js';
 import {startServer} from '../support/server.js';
-import {draftShow, liveShow} from '../support/shows.js';
 
 const server = await startServer();
 after(() => server.stop());

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {LIMITS} from '@dallal/rules/limits';
+import {audit} from '../../dev/audit.js';
+import {until} from '../../dev/waiting.js';
 import {
   enter,
   OK,
@@ -11,9 +13,7 @@ import {
   untilQueued,
   whileLocked,
 } from '../support/auction.js';
-import {audit} from '../support/audit.js';
 import {startServer} from '../support/server.js';
-import {until} from '../support/waiting.js';
 
 const server = await startServer();
 const peer = await startPeer(server);

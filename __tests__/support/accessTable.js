@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {photoForm} from '../../dev/client.js';
-import {plainPicture} from './shows.js';
+import {plainPicture} from '../../dev/shows.js';
 
 const picture = await plainPicture().jpeg().toBuffer();
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
+import {liveShow} from '../../dev/shows.js';
+import {until} from '../../dev/waiting.js';
 import {startServer} from './server.js';
-import {liveShow} from './shows.js';
-import {until} from './waiting.js';
 
 export const OK = {ok: true};
 

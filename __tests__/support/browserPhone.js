@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {SIZES} from '../../dev/preview/sizes.js';
+import {plainPicture} from '../../dev/shows.js';
+import {until} from '../../dev/waiting.js';
 import {openRelay} from './relay.js';
-import {plainPicture} from './shows.js';
-import {until} from './waiting.js';
 
 /** The storage of a phone on which `user` has already signed in. */
 const storedSession = async (name, user) => ({

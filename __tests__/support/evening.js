@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {draftShow, liveShow} from './shows.js';
+import {draftShow, liveShow} from '../../dev/shows.js';
 
 /** Amounts that stand out, so that a search for them finds only a leak. */
 export const SECRET_AMOUNTS = {

@@ -3,7 +3,7 @@ import {fileURLToPath} from 'node:url';
 import {compileFunction} from 'node:vm';
 import {configureStore} from '@reduxjs/toolkit';
 import {build} from 'esbuild';
-import {until} from './waiting.js';
+import {until} from '../../dev/waiting.js';
 
 const APP_FILES = [
   'service/connection',

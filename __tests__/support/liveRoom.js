@@ -1,6 +1,6 @@
+import {liveShow} from '../../dev/shows.js';
 import {enter} from './auction.js';
 import {expect} from './browser.js';
-import {liveShow} from './shows.js';
 
 /**
  * A live show with a rival bidder on a socket, and its first lot open unless

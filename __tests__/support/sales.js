@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
+import {draftShow, liveShow} from '../../dev/shows.js';
 import {enter} from './auction.js';
-import {draftShow, liveShow} from './shows.js';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;

@@ -4,8 +4,8 @@ import path from 'node:path';
 import {createClient, signIn} from '../../dev/client.js';
 import {createThrowawayDatabase} from '../../dev/database.js';
 import {buildWithStandIns} from '../../dev/server.js';
+import {until} from '../../dev/waiting.js';
 import {listenTo} from './socket.js';
-import {until} from './waiting.js';
 
 let people = 0;
 

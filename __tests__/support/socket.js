@@ -1,4 +1,4 @@
-import {until} from './waiting.js';
+import {until} from '../../dev/waiting.js';
 
 /** Connects a socket and records all that it hears. Rejects with the handshake's refusal in `data`. */
 export const listenTo = async socket => {

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {setTimeout as pause} from 'node:timers/promises';
-import {audit} from './audit.js';
+import {audit} from '../../dev/audit.js';
+import {until} from '../../dev/waiting.js';
 import {insertShow} from './engines.js';
 import {outcomeOf, startPhone} from './headlessPhone.js';
 import {openRelay} from './relay.js';
-import {until} from './waiting.js';
 
 const BIDDERS = 10;
 const GUESTS = 3;
