@@ -92,8 +92,26 @@ test('a bid in doubt is settled by itself, even after leaving the room', async (
   await expect.poll(async () => (await phone.record()).awake).toBe(0);
   phone.line.mend();
 
-  await expect(phone.text('Your bid of 100.000 KWD was placed.')).toBeVisible();
+  await expect(
+    phone.text('Your bid of 100.000 KWD on Watch 1 was placed.'),
+  ).toBeVisible();
   assert.deepEqual(await noorsBids(), [100]);
+});
+
+test('a bid in doubt is settled after the app is killed', async () => {
+  const {noor, phoneOf, noorsBids} = await stageRoom(app, {timerSec: null});
+  const phone = await phoneOf(noor);
+  await expect(phone.paddle).toBeEnabled();
+
+  phone.line.stallReplies();
+  await phone.paddle.click();
+  await expect.poll(noorsBids).toEqual([100]);
+  const launcher = phone.page.url();
+  await phone.page.goto('about:blank');
+  phone.line.mend();
+  await phone.page.goto(launcher);
+
+  await expect(phone.role('alert')).toContainText('was placed');
 });
 
 test('a phone whose clock is an hour off counts down and bids in the server’s time', async () => {

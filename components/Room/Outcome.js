@@ -4,10 +4,12 @@ import Icon from '../Kit/Icon';
 import Price from '../Kit/Price';
 import Text from '../Kit/Text';
 import {itemOf, numberOf} from './lots';
+import useLeaderName from './useLeaderName';
 
 /** How the last lot ended, in one line. */
 const Outcome = ({show, lot}) => {
   const {t} = useTranslation();
+  const name = useLeaderName();
   const sold = lot.status === 'sold';
   return (
     <Strip $fill="card">
@@ -28,7 +30,7 @@ const Outcome = ({show, lot}) => {
           numberOfLines={1}
           maxScale={1.15}>
           {sold
-            ? t('room.result.soldTo', {name: lot.leaderName})
+            ? t('room.result.soldTo', {name})
             : t(`kit.status.${lot.status}`)}
         </Text>
       </StripText>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Strip, StripText} from '../../assets/css/Room/Lot.styles';
 import Icon from '../Kit/Icon';
 import Text from '../Kit/Text';
+import useLeaderName from './useLeaderName';
 import useRoom from './useRoom';
 
 const LOOKS = {
@@ -16,7 +17,7 @@ const LOOKS = {
 
 const Leader = props => {
   const {t} = useTranslation();
-  const name = useRoom(room => room.lot?.leaderName);
+  const name = useLeaderName();
   return <Text {...props}>{t('room.position.watching', {name})}</Text>;
 };
 

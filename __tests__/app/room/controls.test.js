@@ -49,6 +49,11 @@ test.each([
   ],
   ['nobody bids offline', {connected: false}, {canTap: false, canType: false}],
   [
+    'nobody is told that they lead while offline',
+    {lot: {leaderId: ME}, connected: false},
+    {position: 'stale'},
+  ],
+  [
     'nobody bids while muted',
     {user: {muted: true}},
     {canTap: false, canType: false},

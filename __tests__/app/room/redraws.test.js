@@ -142,3 +142,14 @@ test('at zero the countdown waits for the server, which may still extend it', as
   expect(screen.getByText('0:10')).toBeOnTheScreen();
   expect(screen.getByText('Time extended')).toBeOnTheScreen();
 });
+
+test.each([
+  ['the next lot opens', {itemId: 'b'}],
+  ['the price leaps', {price: '500.000'}],
+])('the bid buttons rest for a moment when %s', async (when, change) => {
+  const paddle = () => screen.getByRole('button', {name: /\(\+5\)/});
+  await hear(lotState(2, change));
+  expect(paddle()).toBeDisabled();
+  await wait(500);
+  expect(paddle()).toBeEnabled();
+});
