@@ -45,7 +45,7 @@ const firstWorking = async addresses => {
 const POSTGRES_URL =
   process.env.DATABASE_URL || (await firstWorking(usualAddresses(process.env)));
 
-export const urlOfDatabase = name => {
+const urlOfDatabase = name => {
   // pg also takes a login with no host after it, which URL does not.
   const isAddress =
     /^postgres(ql)?:\/\//.test(POSTGRES_URL) &&

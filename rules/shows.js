@@ -5,7 +5,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
 export const REMINDER_MINUTES = 15;
-export const LATE_HOURS = 2;
+const LATE_HOURS = 2;
 export const OFFER_HOURS = 24;
 
 /** In the order that lists show them. */

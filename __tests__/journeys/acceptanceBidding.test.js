@@ -64,18 +64,19 @@ test('Anti-snipe', async () => {
     [host, badr].map(user => inRoom(user, showId)),
   );
   const countdowns = await Promise.all(phones.map(watchCountdown));
-  const closesAt = Date.parse((await stored()).closesAt);
-  const leave = ms => app.clock.advance(closesAt - ms - app.clock.now());
+  const leave = async ms => {
+    const {closesAt} = await stored();
+    app.clock.advance(Date.parse(closesAt) - ms - app.clock.now());
+  };
 
-  // A phone reads the server's clock as it reconnects, which spares three minutes of waiting.
-  await Promise.all(phones.map(phone => phone.goOffline()));
-  leave(9000);
-  await Promise.all(phones.map(phone => phone.goOnline()));
+  // News of a bid carries the server's time to the phones, which spares three minutes of waiting.
+  await leave(10_500);
+  await badr.bid(100);
   for (const countdown of countdowns) {
-    await expect.poll(countdown).toMatch(/0:0\d/);
+    await expect.poll(countdown, {intervals: [100]}).toMatch(/0:0\d/);
   }
-  leave(4000);
-  await amal.bid(100);
+  await leave(4000);
+  await amal.bid(105);
   for (const countdown of countdowns) {
     await expect.poll(countdown).toMatch(RESET_TO_TEN);
   }

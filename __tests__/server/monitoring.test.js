@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomInt} from 'node:crypto';
 import {once} from 'node:events';
 import {createServer} from 'node:net';
 import {after, test} from 'node:test';
@@ -6,13 +7,18 @@ import {administer} from '../../dev/database.js';
 import {until} from '../../dev/waiting.js';
 import {startServer} from '../support/server.js';
 
-const freePort = async () => {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const {port} = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-};
+// Below the range that the system hands out, where another test could be given it meanwhile.
+const freePort = () =>
+  until(() => {
+    const port = randomInt(20_000, 30_000);
+    const probe = createServer().listen(port, '127.0.0.1');
+    return once(probe, 'listening')
+      .then(() => once(probe.close(), 'close'))
+      .then(
+        () => port,
+        () => null,
+      );
+  }, 'a free port');
 
 const metricsPort = await freePort();
 const server = await startServer({

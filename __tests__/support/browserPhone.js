@@ -88,6 +88,15 @@ export const openPhone = async (
   };
   page.on('request', watchHost).on('websocket', watchHost);
   page.on('pageerror', error => faults.push(error.stack || error.message));
+  // What an error boundary catches reaches only the console.
+  page.on('console', message => {
+    if (
+      message.type() === 'error' &&
+      /^\w*Error: .*\n\s+at /.test(message.text())
+    ) {
+      faults.push(message.text());
+    }
+  });
 
   let gallery = [await plainPicture().jpeg().toBuffer()];
   page.on('filechooser', chooser =>

@@ -2,7 +2,7 @@ import {picture} from '../pictures/pictures.js';
 
 const HOUR_MS = 3_600_000;
 
-export const addLot = async (seller, showId, {picture: name, ...lot}) =>
+const addLot = async (seller, showId, {picture: name, ...lot}) =>
   seller.post(`/shows/${showId}/items`, {
     timerSec: 30,
     ...lot,
