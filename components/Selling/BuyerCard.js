@@ -9,11 +9,11 @@ import Price from '../Kit/Price';
 import Stack from '../Kit/Stack';
 import Text from '../Kit/Text';
 import BuyerContact from './BuyerContact';
-import CompleteSheet from './CompleteSheet';
+import SettleSheet from './SettleSheet';
 
 const BuyerCard = ({show, row: {buyer, items, total}}) => {
   const {t} = useTranslation();
-  const [completing, setCompleting] = useState(null);
+  const [settling, setSettling] = useState(null);
   const unsettled = items.filter(item => !item.completedAt);
 
   return (
@@ -66,23 +66,32 @@ const BuyerCard = ({show, row: {buyer, items, total}}) => {
         />
       </Stack>
       {unsettled.length > 0 && (
-        <Button
-          small
-          icon="checkmark-done"
-          label={t(
-            unsettled.length > 1
-              ? 'selling.results.completeAll'
-              : 'selling.results.complete',
-          )}
-          onPress={() => setCompleting(unsettled)}
-        />
+        <Stack gap={1}>
+          <Button
+            small
+            icon="checkmark-done"
+            label={t(
+              unsettled.length > 1
+                ? 'selling.results.completeAll'
+                : 'selling.results.complete',
+            )}
+            onPress={() => setSettling({act: 'complete', items: unsettled})}
+          />
+          <Button
+            small
+            variant="ghost"
+            tone="danger"
+            label={t('selling.results.fallThrough')}
+            onPress={() => setSettling({act: 'fallThrough', items: unsettled})}
+          />
+        </Stack>
       )}
-      {completing && (
-        <CompleteSheet
+      {settling && (
+        <SettleSheet
           show={show}
           buyer={buyer}
-          items={completing}
-          onClose={() => setCompleting(null)}
+          onClose={() => setSettling(null)}
+          {...settling}
         />
       )}
     </Card>

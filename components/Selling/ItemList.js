@@ -45,7 +45,10 @@ const ItemList = ({show, editable, onRefresh}) => {
       items.length < LIMITS.items ? 'selling.items.add' : 'selling.items.full',
     ),
     disabled: items.length >= LIMITS.items,
-    onPress: () => openEditor(),
+    onPress: () => {
+      setSought('');
+      openEditor();
+    },
   };
 
   return (

@@ -6,17 +6,17 @@ import ActionSheet from '../Kit/ActionSheet';
 import Card from '../Kit/Card';
 import Stack from '../Kit/Stack';
 import BuyerContact from './BuyerContact';
-import CompleteSheet from './CompleteSheet';
 import OfferState from './OfferState';
 import Outcome from './Outcome';
 import PhotoRow from './PhotoRow';
 import RelistSheet from './RelistSheet';
 import {isSold, isUnsettled} from './sales';
-import useSaleActions from './useSaleActions';
+import SettleSheet from './SettleSheet';
+import useSecondChance from './useSecondChance';
 
 const ResultCard = ({show, row: result}) => {
   const {t} = useTranslation();
-  const sale = useSaleActions();
+  const secondChance = useSecondChance(result);
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const {title, winner, offer} = result;
@@ -29,11 +29,7 @@ const ResultCard = ({show, row: result}) => {
       icon: 'checkmark-done',
       onPress: () => setSheet('complete'),
     },
-    result.canOffer && {
-      label: t('selling.results.offer'),
-      icon: 'hand-right-outline',
-      onPress: () => sale.offer(result),
-    },
+    secondChance,
     result.canRerun && {
       label: t('selling.results.runAgain'),
       icon: 'repeat',
@@ -63,7 +59,7 @@ const ResultCard = ({show, row: result}) => {
                 <WideButton
                   small
                   key={step.icon}
-                  disabled={sale.busy}
+
                   {...step}
                 />
               ))}
@@ -86,12 +82,13 @@ const ResultCard = ({show, row: result}) => {
             hint: t('selling.results.fallThroughHint'),
             icon: 'close-circle-outline',
             destructive: true,
-            onPress: () => sale.fallThrough(result),
+            onPress: () => setSheet('fallThrough'),
           },
         ]}
       />
-      {sheet === 'complete' && (
-        <CompleteSheet
+      {(sheet === 'complete' || sheet === 'fallThrough') && (
+        <SettleSheet
+          act={sheet}
           show={show}
           buyer={winner}
           items={[result]}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   useBuyersInfiniteQuery,
+  useLeftOversInfiniteQuery,
   useResultsInfiniteQuery,
   useTotalsQuery,
 } from '../../store/api/selling';
@@ -20,21 +21,24 @@ const Results = ({route}) => {
   const {showId} = route.params;
   const [view, setView] = useState('byItem');
   const totals = useTotalsQuery(showId, FRESH);
+  const under = name => ({...FRESH, skip: view !== name});
+  const lots = {idOf: result => result.id, RowCard: ResultCard};
   const views = {
     byItem: {
-      query: useResultsInfiniteQuery(showId, FRESH),
+      query: useResultsInfiniteQuery(showId, under('byItem')),
       icon: 'receipt-outline',
-      idOf: result => result.id,
-      RowCard: ResultCard,
+      ...lots,
     },
     byBuyer: {
-      query: useBuyersInfiniteQuery(showId, {
-        ...FRESH,
-        skip: view !== 'byBuyer',
-      }),
+      query: useBuyersInfiniteQuery(showId, under('byBuyer')),
       icon: 'people-outline',
       idOf: ({buyer}) => buyer.id,
       RowCard: BuyerCard,
+    },
+    leftOver: {
+      query: useLeftOversInfiniteQuery(showId, under('leftOver')),
+      icon: 'checkmark-done',
+      ...lots,
     },
   };
   const {query, icon, idOf, RowCard} = views[view];

@@ -54,6 +54,8 @@ const Totals = z.object({
 
 const byPosition = z.object({cursor: cursorOf(key.number)});
 const STANDS = "status = 'sold' AND fell_through_at IS NULL";
+const LEFT_OVER =
+  "status IN ('unsold', 'skipped') OR fell_through_at IS NOT NULL";
 
 /** What a show came to, for its seller: by lot, by buyer and in all. */
 export const addResults = ({http, db, clock}) => {
@@ -89,10 +91,15 @@ export const addResults = ({http, db, clock}) => {
     '/shows/:id/results',
     {
       summary: "My show's items, with each winner's contact",
-      querystring: byPosition,
+      querystring: byPosition.extend({
+        only: z
+          .enum(['leftOver'])
+          .optional()
+          .describe('Keeps the lots that were unsold, skipped or fell through'),
+      }),
       response: {200: pageOf(Result)},
     },
-    async (show, {cursor = [0]}) => {
+    async (show, {only, cursor = [0]}) => {
       const items = await db.rows(
         `SELECT ${OWN_ITEM_COLUMNS}, ${contactOf('i.winner_id')} AS winner,
            CASE WHEN NOT (${STANDS}) THEN (SELECT amount FROM (${bestRemainingBid('i.id', '$2')}) best) END AS best_remaining,
@@ -101,7 +108,8 @@ export const addResults = ({http, db, clock}) => {
               'buyer', ${personOf('o.buyer_id')},
               'status', CASE WHEN o.status = 'open' AND o.expires_at <= $3 THEN 'expired' ELSE o.status END)
             FROM offers o WHERE o.item_id = i.id ORDER BY o.expires_at DESC LIMIT 1) AS offer
-         FROM items i WHERE i.show_id = $1 AND i.position > $4 ORDER BY i.position ${PAGE_LIMIT}`,
+         FROM items i WHERE i.show_id = $1 AND i.position > $4 ${only ? `AND (${LEFT_OVER})` : ''}
+         ORDER BY i.position ${PAGE_LIMIT}`,
         [show.id, show.sellerId, new Date(clock.now()), ...cursor],
       );
       return toPage(

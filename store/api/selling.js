@@ -5,6 +5,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 const SHOW_TAGS = ['Show', 'MyShows', 'Shows', 'Seller'];
 const ITEM_TAGS = ['Show', 'MyShows', 'Results'];
 const SALE_TAGS = ['Show', 'Results'];
+const SETTLING_PATHS = {complete: 'complete', fallThrough: 'fall-through'};
 
 const post = (url, data) => ({url, method: 'post', data});
 const patch = (url, data) => ({url, method: 'patch', data});
@@ -40,11 +41,9 @@ const sellingApi = api.injectEndpoints({
         },
         invalidatesTags,
       });
-    const saleAct = act =>
-      change(SALE_TAGS, itemId => post(`/items/${itemId}/${act}`));
-    const resultList = list =>
+    const resultList = (list, params) =>
       pagedQuery(build, {
-        query: showId => ({url: `/shows/${showId}/${list}`}),
+        query: showId => ({url: `/shows/${showId}/${list}`, params}),
         providesTags: ['Results'],
       });
 
@@ -127,16 +126,19 @@ const sellingApi = api.injectEndpoints({
       }),
 
       results: resultList('results'),
+      leftOvers: resultList('results', {only: 'leftOver'}),
       buyers: resultList('buyers'),
       totals: build.query({
         query: showId => ({url: `/shows/${showId}/totals`}),
         providesTags: ['Results'],
       }),
       // One mutation for them all, so that the results are read again only once.
-      completeSales: build.mutation({
-        queryFn: async (itemIds, queryApi, extraOptions, baseQuery) => {
+      settleSales: build.mutation({
+        queryFn: async ({act, itemIds}, queryApi, extraOptions, baseQuery) => {
           for (const itemId of itemIds) {
-            const {error} = await baseQuery(post(`/items/${itemId}/complete`));
+            const {error} = await baseQuery(
+              post(`/items/${itemId}/${SETTLING_PATHS[act]}`),
+            );
             if (error) {
               return {error};
             }
@@ -145,8 +147,9 @@ const sellingApi = api.injectEndpoints({
         },
         invalidatesTags: SALE_TAGS,
       }),
-      dropSale: saleAct('fall-through'),
-      offerSecondChance: saleAct('offer'),
+      offerSecondChance: change(SALE_TAGS, itemId =>
+        post(`/items/${itemId}/offer`),
+      ),
       exportResults: build.mutation({
         query: showId => post(`/shows/${showId}/export`),
       }),
@@ -170,10 +173,10 @@ export const {
   useDeleteItemMutation,
   useReorderItemsMutation,
   useResultsInfiniteQuery,
+  useLeftOversInfiniteQuery,
   useBuyersInfiniteQuery,
   useTotalsQuery,
-  useCompleteSalesMutation,
-  useDropSaleMutation,
+  useSettleSalesMutation,
   useOfferSecondChanceMutation,
   useExportResultsMutation,
 } = sellingApi;

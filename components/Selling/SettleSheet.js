@@ -1,29 +1,33 @@
 import {useTranslation} from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
-import {useCompleteSalesMutation} from '../../store/api/selling';
+import {useSettleSalesMutation} from '../../store/api/selling';
 import Button from '../Kit/Button';
 import Sheet from '../Kit/Sheet';
 import Text from '../Kit/Text';
 import {isUnsettled} from './sales';
 import useAttempt from './useAttempt';
 
-/** Asks before sales are completed. A buyer mostly pays for all their lots at once, so it offers that too. */
-const CompleteSheet = ({show, buyer, items, onClose}) => {
+/**
+ * Asks before sales are settled, which cannot be undone. `act` is 'complete' or
+ * 'fallThrough'. A buyer mostly pays for all their lots or none, so it offers that too.
+ */
+const SettleSheet = ({act, show, buyer, items, onClose}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const {attempt, running} = useAttempt();
-  const [completeSales] = useCompleteSalesMutation();
+  const [settleSales] = useSettleSalesMutation();
   const owed = show.items.filter(
     item => item.winnerId === buyer.id && isUnsettled(item),
   );
 
   const answer = (name, lots) => ({
-    label: t(`selling.complete.${name}`, {total: lots.length}),
+    label: t(`selling.${act}.${name}`, {total: lots.length}),
+    tone: act === 'fallThrough' ? 'danger' : 'brand',
     loading: running.includes(name),
     disabled: running.length > 0,
     onPress: () =>
       attempt(name, async () => {
-        await completeSales(lots.map(({id}) => id)).unwrap();
+        await settleSales({act, itemIds: lots.map(({id}) => id)}).unwrap();
         onClose();
       }),
   });
@@ -31,7 +35,7 @@ const CompleteSheet = ({show, buyer, items, onClose}) => {
   return (
     <Sheet
       visible
-      title={t('selling.complete.title', {count: items.length})}
+      title={t(`selling.${act}.title`, {count: items.length})}
       onClose={onClose}
       footer={
         <>
@@ -48,10 +52,10 @@ const CompleteSheet = ({show, buyer, items, onClose}) => {
         </>
       }>
       <Text tone="muted">
-        {t('selling.complete.message', {name: format.name(buyer)})}
+        {t(`selling.${act}.message`, {name: format.name(buyer)})}
       </Text>
     </Sheet>
   );
 };
 
-export default CompleteSheet;
+export default SettleSheet;
