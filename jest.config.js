@@ -3,10 +3,12 @@ const UNTRANSPILED = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@gorhom',
   '@notifee',
   '@sayem314',
   '@reduxjs',
   'immer',
+  'nanoid',
   'react-redux',
   'uuid',
 ];

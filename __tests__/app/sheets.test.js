@@ -78,15 +78,20 @@ test('a toast is drawn above an open sheet, and outlives it', () => {
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
 
-test('a question opens from the sheet on top, and the back button declines it', async () => {
+test('a question opens from the sheet on top, in its modal on iOS, and going back declines it', async () => {
   const onAnswer = jest.fn();
   render(<Editor onAnswer={onAnswer} />, {wrapper});
   press('Edit');
   press('Delete');
   expect(within(modals()[0]).getByText('Delete it?')).toBeOnTheScreen();
+  expect(modals()).toHaveLength(Platform.select({ios: 1, android: 2}));
 
-  fireEvent(modals()[1], 'requestClose');
+  fireEvent(
+    screen.getByText('Delete it?'),
+    Platform.select({ios: 'accessibilityEscape', android: 'requestClose'}),
+  );
   await waitFor(() => expect(onAnswer).toHaveBeenCalledWith(false));
+  expect(screen.queryByText('Delete it?')).toBeNull();
   expect(modals()).toHaveLength(1);
 });
 
