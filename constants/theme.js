@@ -66,7 +66,7 @@ const TYPE = {
   display: {points: 30, weight: 'bold'},
 };
 
-// Arabic's marks and descenders are clipped by anything tighter.
+// The font's own, which keeps Arabic's marks clear of the line above.
 const LEADING = 1.5;
 
 const columnsFor = (width, textScale) => {

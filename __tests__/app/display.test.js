@@ -24,6 +24,22 @@ describe.each(['light', 'dark'])('the %s theme', name => {
     },
   );
 
+  test('the bars and the glass over a white photo can be read', () => {
+    const glass = mix(
+      parseToRgb(colors.glass).alpha,
+      colors.stage,
+      colors.white,
+    );
+    const pairs = [
+      ...Object.values(colors.tabs).map(hue => [hue, colors.card]),
+      ...['text', 'muted', 'brand'].map(tone => [colors[tone], colors.sunken]),
+      [colors.onBar, colors.bar],
+      [colors.white, colors.live],
+      [colors.white, glass],
+    ];
+    expect(pairs.filter(pair => getContrast(...pair) < READABLE)).toEqual([]);
+  });
+
   test('a placeholder reads in its field', () => {
     expect(
       getContrast(colors.placeholder, colors.sunken),

@@ -6,18 +6,16 @@ import Text from './Text';
 const variantFor = size =>
   size >= 64 ? 'display' : size >= 36 ? 'heading' : 'caption';
 
-const Avatar = ({person, size = 40, style}) => {
+const Avatar = ({person, size = 40}) => {
   const theme = useTheme();
   if (person.deleted || !person.displayName) {
-    return (
-      <IconTile round icon="person" tone="muted" size={size} style={style} />
-    );
+    return <IconTile round icon="person" tone="muted" size={size} />;
   }
   const tones = Object.values(theme.colors.tabs);
   const tone = tones[person.id.charCodeAt(0) % tones.length];
   const [initial] = person.displayName.toUpperCase();
   return (
-    <Tile aria-hidden $round $tone={tone} $size={size} style={style}>
+    <Tile aria-hidden $round $tone={tone} $size={size}>
       <Text
         variant={variantFor(size)}
         weight="semibold"

@@ -17,14 +17,10 @@ const Banner = ({
   icon = ICONS[tone] ?? 'information-circle',
   action,
   edge,
-  style,
 }) => {
   const ink = useTheme().ink(tone);
   return (
-    <Notice
-      role={tone === 'danger' ? 'alert' : 'status'}
-      $edge={edge}
-      style={style}>
+    <Notice role={tone === 'danger' ? 'alert' : 'status'} $edge={edge}>
       <Wash $tone={tone} />
       <Icon name={icon} tone={ink} />
       <NoticeText>

@@ -6,22 +6,13 @@ const toggled = (values, value) =>
     ? values.filter(other => other !== value)
     : [...values, value];
 
-const ChipChoices = ({
-  options,
-  value,
-  onChange,
-  multiple,
-  label,
-  disabled,
-  style,
-}) => (
+const ChipChoices = ({options, value, onChange, multiple, label, disabled}) => (
   <Stack
     row
     wrap
     gap={2}
     role={multiple ? 'group' : 'radiogroup'}
-    aria-label={label}
-    style={style}>
+    aria-label={label}>
     {options.map(({value: choice, ...look}) => (
       <Chip
         key={String(choice)}

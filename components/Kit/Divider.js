@@ -1,5 +1,5 @@
 import {Rule} from '../../assets/css/Kit/Surfaces.styles';
 
-const Divider = ({style}) => <Rule aria-hidden style={style} />;
+const Divider = () => <Rule aria-hidden />;
 
 export default Divider;

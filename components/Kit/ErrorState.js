@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import useRefusalText from '../../hooks/useRefusalText';
 import EmptyState from './EmptyState';
 
-const ErrorState = ({error, onRetry, style}) => {
+const ErrorState = ({error, onRetry}) => {
   const {t} = useTranslation();
   const refusalText = useRefusalText();
   return (
@@ -23,7 +23,6 @@ const ErrorState = ({error, onRetry, style}) => {
           onPress: () => onRetry(),
         }
       }
-      style={style}
     />
   );
 };

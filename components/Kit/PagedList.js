@@ -62,15 +62,7 @@ const ListEnd = ({query}) => {
   );
 };
 
-const PagedList = ({
-  query,
-  renderItem,
-  empty,
-  header,
-  grid,
-  skeleton = grid ? 'cards' : 'rows',
-  ...props
-}) => {
+const PagedList = ({query, renderItem, empty, header, grid, ...props}) => {
   const theme = useTheme();
   const bottom = useBottomClearance();
   const refreshControl = usePullToRefresh(query.refetch);
@@ -99,7 +91,11 @@ const PagedList = ({
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header ? <ListHead>{header}</ListHead> : null}
       ListEmptyComponent={
-        <NoRows query={query} empty={empty} skeleton={skeleton} />
+        <NoRows
+          query={query}
+          empty={empty}
+          skeleton={grid ? 'cards' : 'rows'}
+        />
       }
       ListFooterComponent={rows.length > 0 ? <ListEnd query={query} /> : null}
       refreshControl={refreshControl}

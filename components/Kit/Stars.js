@@ -4,11 +4,11 @@ import Stack from './Stack';
 import Star from './Star';
 import Text from './Text';
 
-const Stars = ({value, count, size = 14, style}) => {
+const Stars = ({value, count, size = 14}) => {
   const {t} = useTranslation();
   if (count === 0) {
     return (
-      <Text variant="caption" tone="muted" style={style}>
+      <Text variant="caption" tone="muted">
         {t('kit.stars.none')}
       </Text>
     );
@@ -21,8 +21,7 @@ const Stars = ({value, count, size = 14, style}) => {
       gap={1}
       accessible
       role="img"
-      aria-label={t('kit.stars.outOfFive', {value: Number(average)})}
-      style={style}>
+      aria-label={t('kit.stars.outOfFive', {value: Number(average)})}>
       <Stack row gap={0.5}>
         {STARS.map(star => (
           <Star key={star} fill={value - star + 1} size={size} />

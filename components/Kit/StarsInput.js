@@ -4,7 +4,7 @@ import {STARS} from '../../constants/ratings';
 import Stack from './Stack';
 import Star from './Star';
 
-const StarsInput = ({value, onChange, style}) => {
+const StarsInput = ({value, onChange}) => {
   const {t} = useTranslation();
   return (
     <Stack
@@ -12,8 +12,7 @@ const StarsInput = ({value, onChange, style}) => {
       gap={2}
       justify="center"
       role="radiogroup"
-      aria-label={t('kit.stars.label')}
-      style={style}>
+      aria-label={t('kit.stars.label')}>
       {STARS.map(star => (
         <Disc
           key={star}

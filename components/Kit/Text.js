@@ -7,6 +7,13 @@ const MIRRORED = {start: 'right', center: 'center', end: 'left'};
 // Phones swap left and right by themselves in a mirrored layout.
 const RTL_SIDES = Platform.select({native: SIDES, default: MIRRORED});
 
+// The dots of a final ي hang below the line, and without them it is another
+// letter. This gives them room to be drawn, and moves nothing.
+const overhang = ({fontSize}) => {
+  const room = Math.round(fontSize / 5);
+  return {paddingBottom: room, marginBottom: -room};
+};
+
 const Text = ({
   variant = 'body',
   weight,
@@ -19,13 +26,15 @@ const Text = ({
 }) => {
   const theme = useTheme();
   const direction = ltr ? 'ltr' : directionOf(props.children, theme.direction);
+  const type = theme.type(variant, maxScale);
   return (
     <NativeText
       dir={direction}
       // The theme has already applied the reader's text size.
       allowFontScaling={false}
       style={[
-        theme.type(variant, maxScale),
+        type,
+        overhang(type),
         weight && {fontFamily: theme.fonts[weight]},
         {
           color: theme.tone(tone),
