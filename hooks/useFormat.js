@@ -1,3 +1,4 @@
+import {isEmail} from '@dallal/rules/contact';
 import {formatAmount} from '@dallal/rules/money';
 import {isolate} from '@dallal/rules/text';
 import {useMemo} from 'react';
@@ -19,6 +20,7 @@ const useFormat = () => {
       name: person =>
         person.deleted ? t('kit.deletedUser') : person.displayName,
       phone: spellPhone,
+      identifier: value => (isEmail(value) ? value : spellPhone(value)),
       category: name => t(`kit.categories.${name}`),
       currency: code => t(`kit.currencies.${code}`),
     }),

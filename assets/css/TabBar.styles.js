@@ -49,6 +49,18 @@ export const Glyph = styled.View`
   background-color: ${({theme, $tone}) => ($tone ? theme.tint($tone) : 'transparent')};
 `;
 
+export const Dot = styled.View`
+  position: absolute;
+  top: 0;
+  end: ${size(8)};
+  width: 12px;
+  height: 12px;
+  border-radius: 6px;
+  border-width: 2px;
+  border-color: ${color('card')};
+  background-color: ${color('danger')};
+`;
+
 export const Disc = styled.View`
   ${centered}
   width: ${size(64)};

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import useKeyboardOpen from '../../hooks/useKeyboardOpen';
 import useLanguage from '../../hooks/useLanguage';
 import useOpenPage from '../../hooks/useOpenPage';
 import Button from '../Kit/Button';
@@ -20,6 +21,7 @@ const ProfileSetup = () => {
   const language = useLanguage();
   const currencies = useCurrencyOptions();
   const openPage = useOpenPage();
+  const isTyping = useKeyboardOpen();
   const signOut = useSignOut();
 
   return (
@@ -32,30 +34,20 @@ const ProfileSetup = () => {
         {icon: 'log-out-outline', label: t('me.signOut.row'), onPress: signOut},
       ]}
       footer={
-        <Button
-          label={t('entry.profile.save')}
-          loading={isSaving}
-          onPress={() => save()}
-        />
+        <>
+          {!isTyping && (
+            <Text variant="caption" tone="muted" align="center" maxScale={1.3}>
+              {t('entry.profile.consent')}
+            </Text>
+          )}
+          <Button
+            label={t('entry.profile.save')}
+            loading={isSaving}
+            onPress={() => save()}
+          />
+        </>
       }>
       <ContactFields control={control} />
-      <Stack gap={0}>
-        <Text variant="caption" tone="muted" align="center">
-          {t('entry.profile.consent')}
-        </Text>
-        <Stack row wrap gap={0} justify="center">
-          {['terms', 'privacy'].map(page => (
-            <Button
-              key={page}
-              small
-              role="link"
-              variant="ghost"
-              label={t(`shell.pages.${page}`)}
-              onPress={() => openPage(page)}
-            />
-          ))}
-        </Stack>
-      </Stack>
       <Card>
         <Field label={language.label}>
           <ChipChoices {...language} />
@@ -68,6 +60,18 @@ const ProfileSetup = () => {
           options={currencies}
         />
       </Card>
+      <Stack row wrap gap={0} justify="center">
+        {['terms', 'privacy'].map(page => (
+          <Button
+            key={page}
+            small
+            role="link"
+            variant="ghost"
+            label={t(`shell.pages.${page}`)}
+            onPress={() => openPage(page)}
+          />
+        ))}
+      </Stack>
     </Screen>
   );
 };

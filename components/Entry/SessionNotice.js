@@ -25,7 +25,7 @@ const SessionNotice = () => {
           <Banner
             tone="danger"
             title={t('entry.suspended')}
-            message={notice.reason}
+            message={t('entry.suspendedFor', {reason: notice.reason})}
           />
           <Stack row wrap gap={0} justify="center">
             <Button

@@ -1,4 +1,3 @@
-import {isEmail} from '@dallal/rules/contact';
 import {signInCode} from '@dallal/rules/fields';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
@@ -66,7 +65,7 @@ const SignInCode = ({navigation, route}) => {
           <Text tone="muted">{t('entry.sentTo')}</Text>
           <Stack row wrap gap={0} justify="space-between">
             <Address ltr weight="semibold" maxScale={1.4}>
-              {isEmail(identifier) ? identifier : format.phone(identifier)}
+              {format.identifier(identifier)}
             </Address>
             <Button
               small

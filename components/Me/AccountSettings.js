@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import useConfirm from '../../hooks/useConfirm';
+import useFormat from '../../hooks/useFormat';
 import useMe from '../../hooks/useMe';
 import useToast from '../../hooks/useToast';
 import {deleteAccount} from '../../store/session';
@@ -11,7 +12,7 @@ import RowGroup from './RowGroup';
 
 const AccountSettings = () => {
   const {t} = useTranslation();
-  const {identifier} = useMe();
+  const identifier = useFormat().identifier(useMe().identifier);
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const toast = useToast();

@@ -3,10 +3,12 @@ import {useTheme} from 'styled-components/native';
 import {
   Bar,
   Dock,
+  Dot,
   Glyph,
   Slot,
   SlotLabel,
 } from '../../assets/css/TabBar.styles';
+import {useOffersQuery} from '../../store/api/wins';
 import Icon from '../Kit/Icon';
 import GoLiveDisc from './GoLiveDisc';
 
@@ -20,11 +22,13 @@ const LOOKS = {
 const TabBar = ({state, navigation, insets}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {data: offers} = useOffersQuery();
 
   const tabs = state.routes.map(({key, name}, index) => {
     const {icon, hue} = LOOKS[name];
     const tone = colors.tabs[hue];
     const selected = index === state.index;
+    const hasOffer = name === 'Won' && offers?.length > 0;
     const select = () => {
       navigation.emit({type: 'tabPress', target: key});
       navigation.navigate(name);
@@ -35,6 +39,7 @@ const TabBar = ({state, navigation, insets}) => {
         role="tab"
         label={t(`shell.tabs.${name}`)}
         aria-selected={selected}
+        accessibilityHint={hasOffer ? t('shell.offerWaiting') : undefined}
         onPress={select}>
         <Glyph $tone={selected && tone}>
           <Icon
@@ -42,6 +47,7 @@ const TabBar = ({state, navigation, insets}) => {
             size={20}
             tone={tone}
           />
+          {hasOffer && <Dot />}
         </Glyph>
         <SlotLabel
           weight={selected ? 'bold' : 'medium'}

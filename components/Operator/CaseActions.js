@@ -42,7 +42,7 @@ const CaseActions = ({target}) => {
         tone="text"
         label={t('operator.dismiss.label')}
         disabled={isActing}
-        onPress={() => act('dismiss')}
+        onPress={() => askThenAct('dismiss')}
       />
       {choices.length > 0 && (
         <Verdict

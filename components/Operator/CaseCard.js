@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {REPORT_REASONS} from '../../constants/reportReasons';
@@ -20,6 +21,7 @@ const sawTheSame = (report, earlier) =>
 /** Every open report about one user, message or show. */
 const CaseCard = ({row}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const [shown, setShown] = useState(REPORTS_AT_FIRST);
   const {targetType, subject, count, reports} = row;
 
@@ -63,6 +65,17 @@ const CaseCard = ({row}) => {
           variant="ghost"
           label={t('operator.showAll')}
           onPress={() => setShown(Infinity)}
+        />
+      )}
+      {targetType === 'show' && (
+        <Button
+          small
+          variant="ghost"
+          icon="eye-outline"
+          label={t('operator.openShow')}
+          onPress={() =>
+            navigation.navigate('ShowDetail', {showId: row.targetId})
+          }
         />
       )}
       <CaseActions target={row} />

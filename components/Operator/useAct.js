@@ -3,6 +3,7 @@ import useConfirm from '../../hooks/useConfirm';
 import useFormat from '../../hooks/useFormat';
 import useToast from '../../hooks/useToast';
 import {useRecordActMutation} from '../../store/api/moderation';
+import {TAKE_DOWN} from './acts';
 
 /** An operator's acts on one target, which `subject` answers for. */
 const useAct = ({targetType, targetId, subject}) => {
@@ -27,7 +28,7 @@ const useAct = ({targetType, targetId, subject}) => {
       title: t(`operator.${action}.title`, {name: format.name(subject)}),
       message: t(`operator.${action}.message`),
       confirmLabel: t(`operator.${action}.label`),
-      destructive: action !== 'restore',
+      destructive: Object.values(TAKE_DOWN).includes(action),
     })) && act(action);
 
   return {act, askThenAct, isActing: isLoading};
