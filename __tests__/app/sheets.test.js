@@ -95,6 +95,21 @@ test('a question opens from the sheet on top, in its modal on iOS, and going bac
   expect(modals()).toHaveLength(1);
 });
 
+test('a double tap cannot agree to the question that it opens', async () => {
+  const onAnswer = jest.fn();
+  render(<Editor onAnswer={onAnswer} />, {wrapper});
+  ['Edit', 'Delete', 'Yes'].forEach(press);
+  await screen.findByRole(
+    'button',
+    {name: 'Yes', disabled: false},
+    {timeout: 20000},
+  );
+  expect(onAnswer).not.toHaveBeenCalled();
+
+  press('Yes');
+  await waitFor(() => expect(onAnswer).toHaveBeenCalledWith(true));
+});
+
 test('on iOS an action waits until its sheet has left the screen', () => {
   const gone = jest
     .spyOn(Modal.prototype, 'componentDidUpdate')

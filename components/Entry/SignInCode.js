@@ -1,6 +1,6 @@
 import {signInCode} from '@dallal/rules/fields';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {z} from 'zod';
@@ -31,6 +31,7 @@ const SignInCode = ({navigation, route}) => {
     reValidateMode: 'onSubmit',
     defaultValues: {code: ''},
   });
+  const typed = useWatch({control, name: 'code'});
 
   const submit = handleSubmit(async ({code}) => {
     request.reset();
@@ -79,6 +80,10 @@ const SignInCode = ({navigation, route}) => {
           control={control}
           name="code"
           label={t('entry.code')}
+          refused={
+            check.error?.code === 'code_wrong' &&
+            typed === check.originalArgs.code
+          }
           onComplete={() => submit()}
         />
         <ResendButton

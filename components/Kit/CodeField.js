@@ -10,7 +10,7 @@ import Text from './Text';
 const DIGITS = LIMITS.codeDigits;
 
 // One input lies over the boxes, so that a paste or an autofill arrives whole.
-const CodeField = ({onComplete, ...props}) => {
+const CodeField = ({onComplete, refused, ...props}) => {
   const {field, frame, input} = useField(props);
   const {label, invalid, ...entry} = input;
   const {dark} = useTheme();
@@ -35,7 +35,7 @@ const CodeField = ({onComplete, ...props}) => {
           <DigitBox
             key={place}
             aria-hidden
-            $invalid={invalid}
+            $invalid={invalid || refused}
             $focused={focused && place === cursor}>
             <Text variant="title" maxScale={1.4}>
               {entry.value[place]}

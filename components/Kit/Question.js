@@ -2,10 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {ThemeProvider} from 'styled-components/native';
 import {paletteFor} from '../../constants/theme';
 import {useLeaveOverlay} from '../../context/OverlayContext';
+import useResting from '../../hooks/useResting';
 import Button from './Button';
 import Overlay from './Overlay';
 import SheetFrame from './SheetFrame';
 import Text from './Text';
+
+const DOUBLE_TAP_MS = 350;
+const UNDIMMED = {opacity: 1};
 
 const Answer = ({onPress, ...props}) => {
   const leave = useLeaveOverlay();
@@ -22,6 +26,8 @@ const Question = ({
   answer,
 }) => {
   const {t} = useTranslation();
+  // The second half of a double tap must not agree to what the first one asked.
+  const resting = useResting(answer, {restMs: DOUBLE_TAP_MS, atFirst: true});
   const decline = () => answer(false);
   return (
     <ThemeProvider theme={paletteFor(dark)}>
@@ -33,6 +39,8 @@ const Question = ({
             <>
               <Answer
                 label={confirmLabel}
+                disabled={resting}
+                style={UNDIMMED}
                 tone={destructive ? 'danger' : 'brand'}
                 onPress={() => answer(true)}
               />

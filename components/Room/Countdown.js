@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Clock, ClockFlag} from '../../assets/css/Room/Lot.styles';
 import Badge from '../Kit/Badge';
 import Text from '../Kit/Text';
-import useResting from './useResting';
+import useResting from '../../hooks/useResting';
 import useRoom from './useRoom';
 import useSecondsUntil from './useSecondsUntil';
 

@@ -15,7 +15,7 @@ import Standing from '../Standing';
 import UpNext from '../UpNext';
 import useKeyboardOpen from '../../../hooks/useKeyboardOpen';
 import useRequest from '../useRequest';
-import useResting from '../useResting';
+import useResting from '../../../hooks/useResting';
 import useRoom from '../useRoom';
 import Callers from './Callers';
 import LastLot from './LastLot';

@@ -8,7 +8,7 @@ import RailButton from '../RailButton';
 import Stage from '../Stage';
 import StreamSignal from '../StreamSignal';
 import useKeyboardOpen from '../../../hooks/useKeyboardOpen';
-import useResting from '../useResting';
+import useResting from '../../../hooks/useResting';
 import useRoom from '../useRoom';
 import useStream from '../useStream';
 import Announcer from './Announcer';

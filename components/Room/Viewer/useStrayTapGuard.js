@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useContext, useReducer} from 'react';
 import {NoticeState} from '../../../context/NoticeContext';
-import useResting from '../useResting';
+import useResting from '../../../hooks/useResting';
 import useRoom from '../useRoom';
 
 /**
