@@ -27,7 +27,7 @@ const Question = ({
 }) => {
   const {t} = useTranslation();
   // The second half of a double tap must not agree to what the first one asked.
-  const resting = useResting(answer, {restMs: DOUBLE_TAP_MS, atFirst: true});
+  const resting = useResting(title, {restMs: DOUBLE_TAP_MS, atFirst: true});
   const decline = () => answer(false);
   return (
     <ThemeProvider theme={paletteFor(dark)}>
