@@ -4,7 +4,7 @@ import {performance} from 'node:perf_hooks';
 import {Server} from 'socket.io';
 import {createConnection} from '../../service/connection';
 import {createServerClock} from '../../service/serverClock';
-import {until} from '../support/waiting';
+import {until} from '../../dev/waiting';
 
 // React Native's preset puts the wall clock in place of the monotonic one.
 global.performance = performance;
@@ -70,6 +70,7 @@ beforeEach(async () => {
 });
 afterEach(async () => {
   jest.restoreAllMocks();
+  jest.useRealTimers();
   connection?.setToken(null);
   await server.io.close();
 });
@@ -203,4 +204,19 @@ test('a slow reading of the clock counts only when it contradicts a quick one', 
   expect(read(5010, 0, 20)).toBe(5000);
   expect(read(6010, 1000, 3000)).toBe(5000);
   expect(read(HOUR + 10_000, 4000, 6000)).toBe(HOUR + 5000);
+});
+
+test('a phone waits five seconds for the answer to a bid, and no less', async () => {
+  jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate', 'performance']});
+  connection = createConnection(`http://127.0.0.1:${server.port}`);
+  connection.setToken('noor');
+  await next('connect');
+  fallSilent();
+  const answered = jest.fn();
+  bid(100).then(answered);
+
+  await jest.advanceTimersByTimeAsync(4999);
+  expect(answered).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(answered.mock.calls).toMatchObject([[{code: 'timeout'}]]);
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {CATEGORIES, TIMER_PRESETS} from '@dallal/rules/catalogue';
 import {parsePhone} from '@dallal/rules/contact';
 import * as field from '@dallal/rules/fields';
 import {itemForm} from '@dallal/rules/forms';
@@ -114,4 +115,19 @@ test('an item has one to eight photos', () => {
     read(itemForm('KWD'), {...item, photoUrls: Array(9).fill(photo)}),
     'photos_too_many',
   );
+});
+
+test('a rating is one to five whole stars', () => {
+  assert.deepEqual(
+    [1, 5, 0, 6, 4.5].map(stars => read(field.stars, stars)),
+    [1, 5, 'stars_range', 'stars_range', 'stars_range'],
+  );
+});
+
+test('the nine categories and five timer presets are fixed', () => {
+  assert.equal(
+    CATEGORIES.join(' '),
+    'Cars Watches Phones Coins Antiques Electronics Fashion Collectibles Other',
+  );
+  assert.deepEqual(TIMER_PRESETS, [15, 30, 60, 120, 180]);
 });

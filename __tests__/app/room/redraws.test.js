@@ -153,3 +153,12 @@ test.each([
   await wait(500);
   expect(paddle()).toBeEnabled();
 });
+
+test('an absent seller is "Reconnecting…" for 30 seconds, and only then offline', async () => {
+  const hostLeftAt = new Date().toISOString();
+  await hear(['host:presence', {showId: SHOW_ID, hostLeftAt}]);
+  await wait(29_000);
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  await wait(1000);
+  expect(screen.getByText('Seller offline')).toBeOnTheScreen();
+});
