@@ -1,6 +1,6 @@
 import {refusalsFrom} from '../core/refusal.js';
 
-export const REFUSALS = {
+const REFUSALS = {
   phone_sign_in_off: [400, 'This server signs in by e-mail only'],
   code_wrong: [400, 'The code is wrong or has expired'],
   code_locked: [429, 'Too many wrong tries: ask for a new code'],

@@ -4,7 +4,7 @@ import {
   refuse as refuseInGeneral,
 } from '../core/refusal.js';
 
-export const REFUSALS = {
+const REFUSALS = {
   bidding_closed: [409, 'Bidding closed'],
   below_minimum: [409, 'Below minimum'],
   bid_expired: [409, 'The bid did not arrive in time'],

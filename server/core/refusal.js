@@ -18,7 +18,7 @@ export const refusalsFrom = table => {
   };
 };
 
-export const REFUSALS = {
+const REFUSALS = {
   invalid: [400, 'Some of what was sent is not valid'],
   unauthorized: [401, 'Sign in first'],
   forbidden: [403, 'That is not yours to do'],

@@ -1,7 +1,7 @@
 import {LIMITS} from '@dallal/rules/limits';
 import {refusalsFrom} from '../core/refusal.js';
 
-export const REFUSALS = {
+const REFUSALS = {
   photo_missing: [400, 'Send one file as multipart, in the field "photo"'],
   photo_too_large: [
     413,

@@ -1,6 +1,6 @@
 import {refusalsFrom} from '../core/refusal.js';
 
-export const REFUSALS = {
+const REFUSALS = {
   muted: [403, 'The seller has muted you for this show'],
   blocked: [403, 'The seller has blocked you'],
   muted_word: [403, 'The seller does not allow a word in that message'],

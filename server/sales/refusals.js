@@ -1,6 +1,6 @@
 import {refusalsFrom} from '../core/refusal.js';
 
-export const REFUSALS = {
+const REFUSALS = {
   not_sold: [409, 'The lot was not sold'],
   sale_completed: [409, 'The sale is already completed'],
   sale_fell_through: [409, 'The sale has fallen through'],

@@ -1,7 +1,7 @@
 import {LIMITS} from '@dallal/rules/limits';
 import {refusalsFrom} from '../core/refusal.js';
 
-export const REFUSALS = {
+const REFUSALS = {
   show_started: [409, 'The show is already live'],
   show_over: [409, 'The show has ended or was cancelled'],
   already_live: [409, 'End your live show before starting another'],
