@@ -33,6 +33,10 @@ const CaseActions = ({target}) => {
     takeDown && choice(takeDown, () => askThenAct(takeDown)),
     !subject.suspended && choice('suspend', () => setSuspending(true)),
   ].filter(Boolean);
+  const first =
+    choices.length > 1
+      ? {label: t('operator.decide'), onPress: () => setChoosing(true)}
+      : choices[0];
 
   return (
     <Stack row wrap gap={2}>
@@ -44,14 +48,14 @@ const CaseActions = ({target}) => {
         disabled={isActing}
         onPress={() => askThenAct('dismiss')}
       />
-      {choices.length > 0 && (
+      {first && (
         <Verdict
           small
           variant="secondary"
           tone="danger"
-          label={t('operator.decide')}
+          label={first.label}
           disabled={isActing}
-          onPress={() => setChoosing(true)}
+          onPress={first.onPress}
         />
       )}
       <ActionSheet

@@ -16,7 +16,7 @@ const REPORTS_AT_FIRST = 3;
 const TARGET_ICONS = {user: 'person', message: 'chatbubble', show: 'videocam'};
 
 const sawTheSame = (report, earlier) =>
-  JSON.stringify(report.snapshot) === JSON.stringify(earlier?.snapshot);
+  JSON.stringify(report.snapshot) === JSON.stringify(earlier.snapshot);
 
 /** Every open report about one user, message or show. */
 const CaseCard = ({row}) => {
@@ -24,6 +24,8 @@ const CaseCard = ({row}) => {
   const navigation = useNavigation();
   const [shown, setShown] = useState(REPORTS_AT_FIRST);
   const {targetType, subject, count, reports} = row;
+  // A reported name is quoted only if it has changed since.
+  const heading = {snapshot: {displayName: subject.displayName}};
 
   const inWords = reason =>
     REPORT_REASONS.some(({key}) => key === reason)
@@ -50,7 +52,7 @@ const CaseCard = ({row}) => {
       <Subject person={subject} since={row.firstReportedAt} />
       {reports.slice(0, shown).map((report, index) => (
         <Fragment key={report.id}>
-          {!sawTheSame(report, reports[index - 1]) && (
+          {!sawTheSame(report, reports[index - 1] ?? heading) && (
             <Snapshot snapshot={report.snapshot} />
           )}
           <Stack gap={0}>
