@@ -1,5 +1,6 @@
 import {useTheme} from 'styled-components/native';
 import {Notice, NoticeText, Wash} from '../../assets/css/Kit/Surfaces.styles';
+import useSpoken from '../../hooks/useSpoken';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
@@ -19,6 +20,7 @@ const Banner = ({
   edge,
 }) => {
   const ink = useTheme().ink(tone);
+  useSpoken(tone === 'danger' && (title ?? message));
   return (
     <Notice role={tone === 'danger' ? 'alert' : 'status'} $edge={edge}>
       <Wash $tone={tone} />

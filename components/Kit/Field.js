@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {Label} from '../../assets/css/Kit/Controls.styles';
+import useSpoken from '../../hooks/useSpoken';
 import Icon from './Icon';
 import Stack from './Stack';
 import Text from './Text';
 
 const Field = ({label, hint, error, optional, children, style}) => {
   const {t} = useTranslation();
+  const problem = error && t(`fields.${error}`);
+  useSpoken(problem);
   return (
     <Stack gap={1.5} style={style}>
       {label ? (
@@ -22,10 +25,10 @@ const Field = ({label, hint, error, optional, children, style}) => {
       ) : null}
       {children}
       {error ? (
-        <Stack row gap={1} role="alert" aria-live="polite">
+        <Stack row gap={1} role="alert">
           <Icon name="alert-circle" size={16} tone="danger" />
           <Label variant="caption" weight="medium" tone="danger">
-            {t(`fields.${error}`)}
+            {problem}
           </Label>
         </Stack>
       ) : null}

@@ -43,7 +43,10 @@ const InOuterModal = ({onClose, children}) => (
   <Portal>
     <ThemeProvider key={useId()} theme={useTheme()}>
       <OverlayContext value={atOnce}>
-        <Direction fill aria-modal onAccessibilityEscape={onClose}>
+        <Direction
+          fill
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}>
           {children}
         </Direction>
       </OverlayContext>
