@@ -15,18 +15,17 @@ const storedSession = async (name, user) => ({
 
 // The app wraps names and amounts in direction marks, which a reader does not see.
 const UNSEEN = '[\\u200e\\u200f\\u2066-\\u2069]*';
-const asRead = text =>
-  typeof text === 'string'
-    ? new RegExp(
-        [
-          '^\\s*',
-          ...[...text].map(letter =>
-            letter.replace(/[$()*+.?[\\\]^{|}]/, '\\$&').replace(/\s/, '\\s'),
-          ),
-          '\\s*$',
-        ].join(UNSEEN),
-      )
-    : text;
+const escape = text => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+const asRead = text => {
+  if (typeof text !== 'string') {
+    return text;
+  }
+  const letters = [...text].map(letter => escape(letter).replace(/\s/, '\\s'));
+  // The plain text comes first so that a failure says legibly what it looked for.
+  return new RegExp(
+    `^${escape(text)}$|${['^\\s*', ...letters, '\\s*$'].join(UNSEEN)}`,
+  );
+};
 
 /** Locators that see only the screen or sheet on top. A string matches the whole text. */
 const locatorsOf = page => {
