@@ -1,4 +1,4 @@
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {FlatList} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {
@@ -33,23 +33,18 @@ const LotList = ({
   const theme = useTheme();
   const planning = canPlanBids(show, useMe());
   const [shownId, setShownId] = useState(openId);
-  const numbers = useMemo(
-    () => new Map(show.items.map(({id}, index) => [id, index + 1])),
-    [show.items],
-  );
   const shown = show.items.find(({id}) => id === shownId);
 
   const renderItem = useCallback(
     ({item}) => (
       <Entry
         item={item}
-        number={numbers.get(item.id)}
         currency={show.currency}
         planning={planning}
         onOpen={setShownId}
       />
     ),
-    [numbers, show.currency, planning],
+    [show.currency, planning],
   );
 
   return (
@@ -58,7 +53,8 @@ const LotList = ({
         data={items}
         renderItem={renderItem}
         initialNumToRender={8}
-        maxToRenderPerBatch={4}
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
         windowSize={7}
         contentContainerStyle={listContent(theme, 0)}
         ListHeaderComponent={header ? <ListHead>{header}</ListHead> : null}
@@ -69,7 +65,6 @@ const LotList = ({
         <LotSheet
           show={show}
           item={shown}
-          number={numbers.get(shown.id)}
           planning={planning}
           onClose={() => setShownId(null)}
         />

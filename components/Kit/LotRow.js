@@ -11,15 +11,7 @@ import Price from './Price';
 import Stack from './Stack';
 import Text from './Text';
 
-const LotRow = ({
-  item,
-  number,
-  caption,
-  currency,
-  onPress,
-  trailing,
-  style,
-}) => {
+const LotRow = ({item, caption, currency, onPress, trailing, style}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const {amount, labelKey} = priceOf(item);
@@ -35,7 +27,7 @@ const LotRow = ({
               weight="medium"
               tone="muted"
               numberOfLines={1}>
-              {caption ?? t('kit.lot.number', {number})}
+              {caption ?? t('kit.lot.number', {number: item.position})}
             </Label>
             <LotStatus item={item} />
           </Stack>

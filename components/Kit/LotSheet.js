@@ -14,7 +14,7 @@ import Sheet from './Sheet';
 import Stack from './Stack';
 import Text from './Text';
 
-const LotSheet = ({show, item, number, planning, onClose}) => {
+const LotSheet = ({show, item, planning, onClose}) => {
   const {t} = useTranslation();
   const {size} = useTheme();
   const format = useFormat();
@@ -26,7 +26,10 @@ const LotSheet = ({show, item, number, planning, onClose}) => {
   return (
     <Sheet
       visible
-      title={t('kit.lot.place', {number, total: show.items.length})}
+      title={t('kit.lot.place', {
+        number: item.position,
+        total: show.items.at(-1).position,
+      })}
       onClose={onClose}
       footer={
         biddable && (

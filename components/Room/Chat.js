@@ -4,6 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {ChatSpace, Lines, Unread} from '../../assets/css/Room/Chat.styles';
 import useBlockedIds from '../../hooks/useBlockedIds';
+import useThrottled from '../../hooks/useThrottled';
 import {chatPaused, chatResumed} from '../../store/room/slice';
 import Button from '../Kit/Button';
 import ChatLine from './ChatLine';
@@ -14,15 +15,16 @@ const FRAME_HEIGHT = 340;
 const SHARE_OF_STAGE = 0.35;
 const TWO_LINES = 88;
 const READING_OFFSET = 24;
+// Nobody reads faster, and a flood of chat must leave the phone free to take a bid.
+const REDRAW_MS = 400;
 
 /** The newest messages. Scrolling back holds them still, so that one can be read and tapped. */
-const Chat = ({sellerId, onChoose}) => {
+const ChatList = memo(({chat, sellerId, onChoose}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {height} = useWindowDimensions();
   const list = useRef(null);
   const blockedIds = useBlockedIds();
-  const chat = useRoom(room => room.chat);
   const unread = useRoom(room => room.unread?.length);
 
   const messages = useMemo(
@@ -81,6 +83,14 @@ const Chat = ({sellerId, onChoose}) => {
       )}
     </ChatSpace>
   );
+});
+
+const Chat = props => {
+  const chat = useThrottled(
+    useRoom(room => room.chat),
+    REDRAW_MS,
+  );
+  return <ChatList chat={chat} {...props} />;
 };
 
-export default memo(Chat);
+export default Chat;

@@ -5,7 +5,7 @@ import Text from '../Kit/Text';
 import useRoom from './useRoom';
 
 const variantFor = ({length}) =>
-  length > 15 ? 'heading' : length > 11 ? 'title' : 'display';
+  length > 13 ? 'heading' : length > 11 ? 'title' : 'display';
 
 /** The lot's price. A longer one is set smaller on the same line, so nothing moves. */
 const LivePrice = ({currency}) => {

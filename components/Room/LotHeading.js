@@ -3,11 +3,9 @@ import {Summary} from '../../assets/css/Room/Lot.styles';
 import Photo from '../Kit/Photo';
 import Stack from '../Kit/Stack';
 import Text from '../Kit/Text';
-import {numberOf} from './lots';
 
 /** A lot's photo, number and title, over its figure. */
 const LotHeading = ({
-  show,
   item,
   caption = 'room.lot.heading',
   onPress,
@@ -21,7 +19,7 @@ const LotHeading = ({
         <Photo url={item.photoUrls[0]} size={56} />
         <Stack grow gap={0}>
           <Text variant="label" numberOfLines={1} maxScale={1.3}>
-            {t(caption, {number: numberOf(show, item), title: item.title})}
+            {t(caption, {number: item.position, title: item.title})}
           </Text>
           {children}
         </Stack>

@@ -3,7 +3,7 @@ import {Strip, StripText} from '../../assets/css/Room/Lot.styles';
 import Icon from '../Kit/Icon';
 import Price from '../Kit/Price';
 import Text from '../Kit/Text';
-import {itemOf, numberOf} from './lots';
+import {itemOf} from './lots';
 import useLeaderName from './useLeaderName';
 
 /** How the last lot ended, in one line. */
@@ -20,7 +20,7 @@ const Outcome = ({show, lot}) => {
       />
       <Text variant="caption" tone="muted" maxScale={1}>
         {t('kit.lot.number', {
-          number: numberOf(show, itemOf(show, lot.itemId)),
+          number: itemOf(show, lot.itemId)?.position,
         })}
       </Text>
       <StripText>

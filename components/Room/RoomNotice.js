@@ -4,7 +4,7 @@ import {AccessibilityInfo} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {noticeRead} from '../../store/room/slice';
 import Banner from '../Kit/Banner';
-import {itemOf, numberOf} from './lots';
+import {itemOf} from './lots';
 import useRoom from './useRoom';
 import useWonLink from './useWonLink';
 
@@ -25,7 +25,7 @@ const RoomNotice = ({show}) => {
     won: ({itemId}) => ({
       ...win,
       message: t('room.notice.won', {
-        number: numberOf(show, itemOf(show, itemId)),
+        number: itemOf(show, itemId)?.position,
       }),
     }),
     missed: ({closed, won}) =>

@@ -9,5 +9,3 @@ export const nextItem = show =>
 
 export const waitingItems = show =>
   show.items.filter(({status}) => status === 'pending');
-
-export const numberOf = (show, item) => show.items.indexOf(item) + 1;

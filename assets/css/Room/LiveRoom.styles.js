@@ -119,7 +119,7 @@ export const RailTile = styled(Touchable)`
   ${glass}
   min-width: ${size(58)};
   min-height: ${target};
-  padding: ${space(1.5)} ${space(1)} ${space(0.5)};
+  padding: ${space(1.5)} ${space(2)} ${space(1)};
 `;
 
 export const Signal = styled.View`

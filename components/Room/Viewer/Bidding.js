@@ -15,7 +15,6 @@ const Bidding = ({show, item, compact, onInspect}) => {
   return (
     <>
       <LotHeading
-        show={show}
         item={item}
         trailing={<Countdown />}
         onPress={() => onInspect(item)}>

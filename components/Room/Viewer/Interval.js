@@ -24,7 +24,6 @@ const Win = ({show, lot, resting, onInspect}) => {
     <>
       {item && (
         <LotHeading
-          show={show}
           item={item}
           trailing={<IconTile round icon="trophy" tone="star" size={52} />}
           onPress={() => onInspect(item)}>

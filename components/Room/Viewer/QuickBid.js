@@ -2,14 +2,12 @@ import {formatAmount, groupDigits} from '@dallal/rules/money';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Label} from '../../../assets/css/Kit/Controls.styles';
 import {Paddle} from '../../../assets/css/Room/Lot.styles';
 import {selectControls} from '../../../store/room/selectors';
-import Text from '../../Kit/Text';
+import PaddleFace from './PaddleFace';
 
 // A press can be reported a little after the finger has lifted.
 const LIFT_MS = 150;
-const LONG_AMOUNT = 8;
 
 const shortStep = step => `+${groupDigits(step.replace(/\.?0*$/, ''))}`;
 
@@ -46,28 +44,7 @@ const QuickBid = ({show, itemId, index, disabled, onBid}) => {
         lift.current = setTimeout(() => setHeld(null), LIFT_MS);
       }}
       onPress={() => onBid({itemId, amount})}>
-      <Text
-        ltr
-        variant="label"
-        weight="bold"
-        tone={main ? 'onFill' : 'brand'}
-        maxScale={1.15}>
-        {step}
-      </Text>
-      {main ? (
-        <Label
-          variant={amount?.length > LONG_AMOUNT ? 'label' : 'heading'}
-          weight="bold"
-          tone="onFill"
-          align="center"
-          maxScale={1.1}>
-          {action}
-        </Label>
-      ) : (
-        <Text ltr variant="caption" weight="medium" maxScale={1.15}>
-          {amount && groupDigits(amount)}
-        </Text>
-      )}
+      <PaddleFace main={main} step={step} amount={amount} action={action} />
     </Paddle>
   );
 };

@@ -5,7 +5,7 @@ import LotList from '../../Kit/LotList';
 import LotSheet from '../../Kit/LotSheet';
 import MaximumSheet from '../../Kit/MaximumSheet';
 import Sheet from '../../Kit/Sheet';
-import {itemOf, numberOf} from '../lots';
+import {itemOf} from '../lots';
 import PersonSheet from '../PersonSheet';
 
 const toComeFirst = items => [
@@ -35,13 +35,7 @@ const ViewerSheets = ({show, sheet, onClose}) => {
         <MaximumSheet visible show={show} item={item} onClose={onClose} />
       )}
       {item && sheet.name === 'lot' && (
-        <LotSheet
-          planning
-          show={show}
-          item={item}
-          number={numberOf(show, item)}
-          onClose={onClose}
-        />
+        <LotSheet planning show={show} item={item} onClose={onClose} />
       )}
       <PersonSheet
         person={sheet?.person}
