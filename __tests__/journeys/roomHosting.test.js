@@ -59,6 +59,7 @@ test('the host reorders, skips and runs a lot again, then ends on Results', asyn
   const phone = await phoneOf(salem, {size: 'small'});
   await phone.button('Skip').click();
   await expect(phone.text('Up next · Watch 2')).toBeVisible();
+  await expect(phone.button('Run Watch 1 again')).toBeVisible();
 
   await phone.button('Lots').click();
   await phone.tab('Finished (1)').click();
@@ -79,23 +80,31 @@ test('the host reorders, skips and runs a lot again, then ends on Results', asyn
   await expect(phone.button('Skip')).toBeDisabled();
   await phone.button('Close now').click();
   await expect(phone.text('Sold to Badr')).toBeVisible();
+  await expect(phone.role('radio', '2 min')).toBeChecked();
 
   await phone.button('End show').click();
   await phone.button('Yes, end show').click();
   await expect(phone.tab('By buyer')).toBeVisible();
 });
 
-test('a host who edits a lot is not seen to leave', async () => {
+test('a host who edits a lot, or taps back by mistake, is not seen to leave', async () => {
   const {salem, host, rival, phoneOf} = await stageRoom(app);
-  const phone = await phoneOf(salem);
+  const phone = await phoneOf(salem, {hasVideo: false});
+  await expect(phone.text(/with no video or sound/)).toBeVisible();
+  await expect(phone.button('Flip')).toBeHidden();
   host.socket.close();
   await phone.button('Lots').click();
   await phone.button(/Watch 1/).click();
   await phone.button('Edit').click();
   await phone.field('Title').fill('Gold watch');
+  await phone.field('Reserve price').fill('500');
   await phone.button('Save item').click();
 
   await expect(phone.text('Up next · Gold watch')).toBeVisible();
+  await expect(phone.text(/Reserve.*500\.000/)).toBeVisible();
+  await phone.button('Leave room').click();
+  await phone.button('Stay live').click();
+  await expect(phone.button('Open lot')).toBeVisible();
   assert.ok(rival.all('host:presence').every(({hostLeftAt}) => !hostLeftAt));
 });
 

@@ -180,7 +180,7 @@ test('a seller who refuses the camera or the microphone cannot go live, and is l
 
 test('My Shows groups by status, and shares, cancels, copies and deletes', async () => {
   const seller = await app.person('Faisal');
-  await draftShow(seller, {title: 'Someday'});
+  await draftShow(seller, {title: 'Someday', items: []});
   await liveShow(seller, {title: 'Tonight'});
   const planned = await scheduledShow(seller, {title: 'Friday'});
   const phone = await sellerPhone(app, seller);
@@ -202,6 +202,10 @@ test('My Shows groups by status, and shares, cancels, copies and deletes', async
     .toContain(`/s/${planned.id}`);
   await choose('Friday', 'Go live now');
   await expect(phone.text('Start ahead of time?')).toBeVisible();
+  await phone.button('Cancel').click();
+
+  await choose('Someday', 'Go live now');
+  await expect(phone.text('Go live with no items?')).toBeVisible();
   await phone.button('Cancel').click();
 
   await choose('Friday', 'Cancel show');

@@ -48,5 +48,6 @@ export const Ribbon = styled.View`
   right: 0;
   bottom: 0;
   left: 0;
+  padding-bottom: ${space(0.5)};
   background-color: ${color('glass')};
 `;

@@ -8,7 +8,7 @@ import Text from '../Kit/Text';
 
 const BADGES = {
   fellThrough: {tone: 'danger', icon: 'close'},
-  completed: {tone: 'success', icon: 'checkmark-done', solid: true},
+  completed: {tone: 'success', icon: 'checkmark-done'},
   rerun: {tone: 'brand', icon: 'repeat'},
 };
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import useShareAction from '../../../hooks/useShareAction';
 import LotSheet from '../../Kit/LotSheet';
 import Sheet from '../../Kit/Sheet';
-import {itemOf, numberOf} from '../lots';
+import {itemOf} from '../lots';
 import RailButton from '../RailButton';
 import Stage from '../Stage';
 import useStream from '../useStream';
@@ -75,12 +75,7 @@ const HostRoom = ({show}) => {
         <BidFeed show={show} onChoose={setSheet} />
       </Sheet>
       {inspected && (
-        <LotSheet
-          show={show}
-          item={inspected}
-          number={numberOf(show, inspected)}
-          onClose={closeSheet}
-        />
+        <LotSheet show={show} item={inspected} onClose={closeSheet} />
       )}
       <ModerationSheet
         showId={show.id}

@@ -5,9 +5,15 @@ import Outcome from '../Outcome';
 import useRoom from '../useRoom';
 import RunAgain from './RunAgain';
 
+// A lot that was skipped unopened has a result, but was never the room's lot.
+const lastFinished = ({lot, results}) => {
+  const latest = Object.values(results).at(-1);
+  return latest?.status === 'skipped' ? latest : lot;
+};
+
 /** How the last lot ended, and one tap to run it again, which also mends a slip on "Skip". */
 const LastLot = ({show}) => {
-  const lot = useRoom(room => (room.lot?.status === 'open' ? null : room.lot));
+  const lot = useRoom(lastFinished);
   const item = itemOf(show, lot?.itemId);
   return (
     item && (

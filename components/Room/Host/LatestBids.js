@@ -22,7 +22,7 @@ const LatestBid = memo(({bid, onChoose}) => {
         <Label variant="label" tone="white" numberOfLines={1} maxScale={1.2}>
           {displayName}
         </Label>
-        <Text variant="caption" maxScale={1}>
+        <Text variant="caption" tone="white" maxScale={1}>
           {t('room.feed.purchases', {count: bid.purchases})}
         </Text>
       </Ticket>

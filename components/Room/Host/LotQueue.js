@@ -12,7 +12,7 @@ import ItemFinder from '../../Kit/ItemFinder';
 import LotRow from '../../Kit/LotRow';
 import Segments from '../../Kit/Segments';
 import Sheet from '../../Kit/Sheet';
-import {itemOf, numberOf} from '../lots';
+import {itemOf} from '../lots';
 import QueueActions from './QueueActions';
 import RunAgain from './RunAgain';
 
@@ -24,7 +24,7 @@ const TABS = {
 const QueueRow = memo(({show, item, onChoose}) => {
   const {t} = useTranslation();
   const pending = item.status === 'pending';
-  const number = t('kit.lot.number', {number: numberOf(show, item)});
+  const number = t('kit.lot.number', {number: item.position});
   return (
     <LotRow
       item={item}

@@ -45,7 +45,7 @@ const Rostrum = ({show, onInspect, onAdd}) => {
 
   const item = open ?? nextItem(show);
   // A lot can close by its timer just as the thumb comes down on "Close now".
-  const resting = useResting(`${item?.id} ${item?.status}`, REST_MS);
+  const resting = useResting(`${item?.id} ${item?.status}`, {restMs: REST_MS});
   const disabled = !connected || asking || resting;
   // A change of pace holds for the lots that follow, except those planned differently.
   const timerSec =
@@ -78,7 +78,6 @@ const Rostrum = ({show, onInspect, onAdd}) => {
     return (
       <>
         <LotHeading
-          show={show}
           item={open}
           trailing={<Countdown />}
           onPress={() => onInspect(open)}>
