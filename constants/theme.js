@@ -69,9 +69,11 @@ const TYPE = {
 // The font's own, which keeps Arabic's marks clear of the line above.
 const LEADING = 1.5;
 
+const LARGE_TEXT = 1.4;
+
 const columnsFor = (width, textScale) => {
   const columns = width >= 900 ? 5 : width >= 600 ? 4 : 2;
-  return textScale > 1.4 ? Math.ceil(columns / 2) : columns;
+  return textScale > LARGE_TEXT ? Math.ceil(columns / 2) : columns;
 };
 
 export const paletteFor = dark => {
@@ -99,6 +101,7 @@ export const buildTheme = ({dark, isRtl, width, textScale}) => {
     target: 44,
     barHeight: 56,
     textScale,
+    isLargeText: textScale > LARGE_TEXT,
     columns: columnsFor(width, textScale),
     radius: {sm: 8, md: 12, lg: 16, xl: 24, pill: 999},
     fonts: FONTS,

@@ -2,6 +2,7 @@ import moment from 'moment';
 import {getContrast, mix, parseToRgb} from 'polished';
 import {paletteFor} from '../../constants/theme';
 import {joinPhone, splitPhone} from '../../utils/phone';
+import {directionOf} from '../../utils/script';
 import {timeFormats} from '../../utils/time';
 
 const READABLE = 4.5;
@@ -83,4 +84,15 @@ describe('show times', () => {
     };
     expect(formatsIn('en').showTime(show)).toBe('kit.status.late');
   });
+});
+
+test.each([
+  ['Steel diver, 41 mm.', 'rtl', 'ltr'],
+  ['ساعة ذهب من Rolex', 'ltr', 'rtl'],
+  ['Rolex ذهب بحالة ممتازة', 'rtl', 'rtl'],
+  ['Message عبدالله بن خالد', 'ltr', 'ltr'],
+  ['\u2068عبدالله بن خالد\u2069 leads', 'ltr', 'ltr'],
+  ['1969', 'rtl', 'rtl'],
+])('%j, on a screen that runs %s, runs %s', (text, screen, expected) => {
+  expect(directionOf(text, screen)).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useTheme} from 'styled-components/native';
 import {Brand, Column, Form, Logo} from '../../assets/css/SignIn.styles';
 import logo from '../../assets/images/logo.png';
 import useKeyboardOpen from '../../hooks/useKeyboardOpen';
@@ -14,8 +15,9 @@ import Text from '../Kit/Text';
 const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
   const {t} = useTranslation();
   const refusalText = useRefusalText();
-  // Beside a keyboard, a small phone has room for the form alone.
+  // Beside a keyboard or in large text, a small phone has room for the form alone.
   const isTyping = useKeyboardOpen();
+  const {isLargeText} = useTheme();
   const language = useLanguage();
   const other = language.options.find(({value}) => value !== language.value);
 
@@ -47,7 +49,7 @@ const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
       <Column>
         {!isTyping && (
           <Brand>
-            <Logo source={logo} aria-hidden />
+            {!isLargeText && <Logo source={logo} aria-hidden />}
             <Text
               role="heading"
               variant="display"
@@ -56,9 +58,11 @@ const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
               maxScale={1.3}>
               {t('entry.name')}
             </Text>
-            <Text tone="muted" align="center" maxScale={1.3}>
-              {t('entry.tagline')}
-            </Text>
+            {!isLargeText && (
+              <Text tone="muted" align="center">
+                {t('entry.tagline')}
+              </Text>
+            )}
           </Brand>
         )}
         <Form>{children}</Form>

@@ -1,3 +1,4 @@
+import {useTheme} from 'styled-components/native';
 import {Label} from '../../assets/css/Kit/Controls.styles';
 import {RowFrame} from '../../assets/css/Kit/Surfaces.styles';
 import Icon from './Icon';
@@ -5,6 +6,9 @@ import IconTile from './IconTile';
 import Stack from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
+
+// Large text needs the width more than the picture.
+const RowTile = props => !useTheme().isLargeText && <IconTile {...props} />;
 
 const Row = ({
   title,
@@ -17,7 +21,7 @@ const Row = ({
   ...props
 }) => (
   <RowFrame as={props.onPress && Touchable} {...props}>
-    {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+    {icon ? <RowTile icon={icon} tone={tone} /> : leading}
     <Stack grow gap={0}>
       <Stack row wrap gap={1} justify="space-between">
         <Label weight="medium" tone={tone === 'danger' ? tone : 'text'}>

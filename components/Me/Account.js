@@ -35,7 +35,7 @@ const Account = ({navigation}) => {
             <Text ltr variant="label" tone="muted" maxScale={1.4}>
               {format.phone(me.phone)}
             </Text>
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" maxScale={1.4}>
               {t('me.since', {month: format.month(me.createdAt)})}
             </Text>
           </Stack>
