@@ -27,11 +27,17 @@ const Banner = ({
       <Icon name={icon} tone={ink} />
       <NoticeText>
         {title ? (
-          <Text variant="label" weight="semibold">
+          <Text
+            variant="label"
+            maxScale={edge ? 1.4 : undefined}
+            weight="semibold">
             {title}
           </Text>
         ) : null}
-        <Text variant="label" weight="regular">
+        <Text
+          variant="label"
+          maxScale={edge ? 1.4 : undefined}
+          weight="regular">
           {message}
         </Text>
       </NoticeText>

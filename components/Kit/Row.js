@@ -24,7 +24,10 @@ const Row = ({
     {icon ? <RowTile icon={icon} tone={tone} /> : leading}
     <Stack grow gap={0}>
       <Stack row wrap gap={1} justify="space-between">
-        <Label weight="medium" tone={tone === 'danger' ? tone : 'text'}>
+        <Label
+          weight="medium"
+          numberOfLines={3}
+          tone={tone === 'danger' ? tone : 'text'}>
           {title}
         </Label>
         {value ? <Label tone="muted">{value}</Label> : null}
