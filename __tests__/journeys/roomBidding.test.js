@@ -19,7 +19,10 @@ test('the price under the finger is the price that is bid', async () => {
   await rival.bid(100);
   const phone = await phoneOf(noor);
 
-  await phone.button('Bid 150.000 KWD (+50)').hover();
+  // The buttons rest as they appear, and hovering does not wait for that as a click does.
+  const button = phone.button('Bid 150.000 KWD (+50)');
+  await expect(button).toBeEnabled();
+  await button.hover();
   await phone.page.mouse.down();
   await rival.bid(120);
   await expect(phone.price).toHaveText('120.000 KWD');
