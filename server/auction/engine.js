@@ -125,9 +125,7 @@ export const createEngine = ({
     async stop() {
       stopping = true;
       await directory.caughtUp();
-      await Promise.all(
-        queues.showIds().map(showId => queues.answeredBefore(showId, Infinity)),
-      );
+      await queues.allAnswered();
     },
   };
 };

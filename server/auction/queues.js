@@ -1,11 +1,25 @@
 import {createBatchQueue} from '../core/batches.js';
+import {createTurnstile} from '../core/turnstile.js';
 import {createCommitter} from './commit.js';
 import {refuse} from './refusals.js';
 
 const MOST_IN_A_BATCH = 500;
 const MOST_WAITING = 10_000;
+const REFUSALS_IN_A_TURN = 50;
 
 const isAct = entry => entry.kind === 'act';
+
+/**
+ * Each answer is a write to a socket, and a whole batch at once would keep every other show
+ * waiting. So refusals leave a few at a time, after those of the batch before, while the
+ * next batch is stored.
+ */
+const spreadOut = async (answers, pass) => {
+  await pass();
+  return answers.map(answer =>
+    answer.ok ? answer : pass().then(() => answer),
+  );
+};
 
 /**
  * One queue for each show, so that one order holds for all that can change a winner.
@@ -22,7 +36,11 @@ export const createQueues = ({db, clock, log, onCommit}) => {
   };
 
   const hold = showId => {
-    const held = {auction: undefined, queue: undefined};
+    const held = {
+      auction: undefined,
+      queue: undefined,
+      pass: createTurnstile(REFUSALS_IN_A_TURN),
+    };
     held.queue = createBatchQueue({
       most: MOST_IN_A_BATCH,
       goesAlone: isAct,
@@ -36,7 +54,7 @@ export const createQueues = ({db, clock, log, onCommit}) => {
           : commit.batch(showId, held.auction, entries));
         held.auction = after;
         onCommit(after, before);
-        return answers;
+        return answers && spreadOut(answers, held.pass);
       },
       onIdle: () => held.auction?.lot || release(showId),
     });
@@ -67,7 +85,11 @@ export const createQueues = ({db, clock, log, onCommit}) => {
         ]),
       ),
 
-    answeredBefore: (showId, time) =>
-      shows.get(showId)?.queue.answered(entry => entry.arrivedAt < time),
+    allAnswered: () =>
+      Promise.all(
+        Array.from(shows.values(), ({queue, pass}) =>
+          queue.answered().then(pass),
+        ),
+      ),
   };
 };

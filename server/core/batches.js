@@ -48,8 +48,7 @@ export const createBatchQueue = ({
       return job.answer;
     },
 
-    /** Waits until every entry now in the queue that `matches` has been answered. */
-    answered: (matches = () => true) =>
-      Promise.allSettled([jobs.findLast(job => matches(job.entry))?.answer]),
+    /** Waits until every entry now in the queue has been answered. */
+    answered: () => Promise.allSettled([jobs.at(-1)?.answer]),
   };
 };

@@ -3,13 +3,16 @@ import {Server} from 'socket.io';
 import {z} from 'zod';
 import {createRateLimit} from './rate.js';
 import {asRefusal, check, found, refuse} from './refusal.js';
+import {createTurnstile} from './turnstile.js';
 
+const HANDSHAKES_IN_A_TURN = 2;
 const OK = {ok: true};
 
 export const userRoom = userId => `user:${userId}`;
 
 /** Socket.IO, with one door for events: each is rate-limited, checked and acknowledged, whatever it holds. */
 export const createSockets = ({http, clock, log}) => {
+  const admit = createTurnstile(HANDSHAKES_IN_A_TURN);
   const io = new Server(http.server, {
     serveClient: false,
     maxHttpBufferSize: LIMITS.socketBytes,
@@ -17,6 +20,8 @@ export const createSockets = ({http, clock, log}) => {
     pingInterval: 8000,
     pingTimeout: 7000,
     connectTimeout: 15_000,
+    // When a whole room rejoins at once, bids go between its handshakes.
+    allowRequest: (request, decide) => admit().then(() => decide(null, true)),
   });
   const events = new Map();
   const usualRate = createRateLimit(LIMITS.eventRate);

@@ -8,8 +8,8 @@ import {createOutbox} from './outbox.js';
 import {readHiddenIds, sendSnapshots} from './snapshots.js';
 import {createStage} from './stage.js';
 
-const JOINS_IN_A_BATCH = 100;
-const JOINS_EVERY_MS = 20;
+const JOINS_IN_A_BATCH = 30;
+const JOINS_EVERY_MS = 10;
 const STAGE_EVERY_MS = 10;
 const FEED_EVERY_MS = 100;
 const CHAT_EVERY_MS = 200;

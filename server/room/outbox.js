@@ -3,10 +3,10 @@ import pLimit from 'p-limit';
 import {createPacer} from '../core/pacer.js';
 
 const SLICE_SOCKETS = 25;
-const SLICE_CHARACTERS = 400_000;
+const SLICE_CHARACTERS = 100_000;
 const MOST_UNREAD_CHARACTERS = 256 * 1024;
 const CATCH_UP_EVERY_MS = 100;
-const SHARE_OF_A_BUSY_TURN = 0.25;
+const SHARE_OF_A_BUSY_TURN = 0.15;
 
 const isReading = ({socket}) => socket.conn.transport.writable;
 
