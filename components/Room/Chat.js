@@ -19,7 +19,7 @@ const READING_OFFSET = 24;
 const REDRAW_MS = 400;
 
 /** The newest messages. Scrolling back holds them still, so that one can be read and tapped. */
-const ChatList = memo(({chat, sellerId, onChoose}) => {
+const Messages = memo(({chat, sellerId, onChoose}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {height} = useWindowDimensions();
@@ -90,7 +90,7 @@ const Chat = props => {
     useRoom(room => room.chat),
     REDRAW_MS,
   );
-  return <ChatList chat={chat} {...props} />;
+  return <Messages chat={chat} {...props} />;
 };
 
 export default Chat;

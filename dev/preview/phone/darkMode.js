@@ -9,7 +9,7 @@ Object.defineProperty(answer, 'matches', {
 });
 window.matchMedia = query => (query === DARK ? answer : askBrowser(query));
 
-export const setDarkMode = dark => {
+export const preferDark = dark => {
   if (dark !== chosen) {
     chosen = dark;
     answer.dispatchEvent(new MediaQueryListEvent('change', {matches: dark}));

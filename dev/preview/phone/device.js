@@ -2,7 +2,7 @@ import {useSyncExternalStore} from 'react';
 import {video as releaseVideo} from '../../../service/native/video';
 import {createFakeVideo} from '../../standins/video';
 import {createConditions} from './conditions';
-import {setDarkMode} from './darkMode';
+import {preferDark} from './darkMode';
 import {createNotifications} from './notifications';
 import {picker} from './picker';
 
@@ -48,7 +48,7 @@ export const createDevice = ({name, language, link = null, ...initial}) => {
   };
 
   failRequestsWhileOffline(conditions);
-  conditions.watch(({dark}) => setDarkMode(dark));
+  conditions.watch(({dark}) => preferDark(dark));
   conditions.watch(({videoWorks}) =>
     videoWorks ? video.mend() : video.interrupt(),
   );
