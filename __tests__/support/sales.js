@@ -27,6 +27,9 @@ export const allRows = async (user, path) => {
   return rows;
 };
 
+export const idsOf = async (user, path) =>
+  (await allRows(user, path)).map(({id}) => id);
+
 export const people = (server, ...names) =>
   Promise.all(names.map(name => server.person(name)));
 
