@@ -38,7 +38,7 @@ export const en = {
       ],
       [
         'What other users see',
-        'Your name, your shows and their photos, your chat messages, the ratings you give and receive, and that you lead or have won a lot. A seller also sees your bids in their show and how many purchases you have completed. An operator sees the reports that you make and those about you. Anyone with the link to a show can see its cover, title, time and seller. Location and other metadata are removed from photos.',
+        'Your name, your shows and their photos, your chat messages, the ratings you give and receive, how many people follow you, and that you lead a lot, have won it or have had your bids on it voided. A seller also sees your bids in their show and how many purchases you have completed. An operator sees the reports that you make and those about you. Anyone with the link to a show can see its cover, title, time and seller. Location and other metadata are removed from photos.',
       ],
       [
         'Who sees your phone number',
@@ -46,11 +46,11 @@ export const en = {
       ],
       [
         'What no other user sees',
-        'What you sign in with, your reserves, your secret maximums and your budgets.',
+        'What you sign in with, unless you also put it in your profile. The amounts of your reserves, secret maximums and budgets, though a lot’s price can reveal one when the bidding reaches it.',
       ],
       [
         'Codes, sessions and logs',
-        'Sign-in codes and session tokens are stored only as hashes. A session ends after {{limits.sessionIdleDays}} days without use. To limit abuse, keyed hashes of your network address and of what you sign in with are counted for up to two hours after you ask for a code. The app has no advertising or tracking, and talks only to this server. What you sign in with is passed to the service that delivers your code.',
+        'Sign-in codes and session tokens are stored only as hashes. A session ends after {{limits.sessionIdleDays}} days without use. To limit abuse, keyed hashes of your network address and of what you sign in with are counted for up to two hours after you ask for a code. The server logs which kind of request it answered, without its content or your network address. The app has no advertising or tracking, and talks only to this server. What you sign in with is passed to the service that delivers your code.',
       ],
       ['Deleting your account', '$t(deletion.effects)'],
     ],
@@ -58,7 +58,7 @@ export const en = {
   deletion: {
     title: 'Delete your account',
     effects:
-      'Deleting your account, in Settings or on this site, erases your name, phone numbers, e-mail addresses, devices, follows, reminders, chat messages, rating comments and every photo that no sale needs. Your live show ends and your future shows are cancelled. Past shows, bids, wins, stars and the reports you made stay, under “Deleted user”. If the account is suspended, a keyed hash of what you sign in with is kept with the reason, so that the suspension holds. If a report about it is open, that hash is kept until an operator decides. This cannot be undone.',
+      'Deleting your account, in Settings or on this site, erases your name, phone numbers, e-mail addresses, devices, follows, reminders, starred lots, blocks, muted words, drafts, secret maximums, budgets, chat messages, rating comments and every photo that no sale needs. Your bids on open lots are voided, your live show ends and your future shows are cancelled. Past shows, bids, wins, rating stars, the reports by and about you and what operators did about them stay, under “Deleted user”. If the account is suspended, a keyed hash of what you sign in with is kept with the reason, so that the suspension holds. If a report about it is open, that hash is kept until an operator decides. This cannot be undone.',
     identifier: 'The e-mail address or phone number that you sign in with',
     send: 'Send me a code',
     sent: 'We sent a code to',
