@@ -7,7 +7,7 @@ import PhotoViewer from './PhotoViewer';
 import Swiper from './Swiper';
 import Touchable from './Touchable';
 
-const PhotoPager = ({urls, label, height, fit, style}) => {
+const PhotoPager = ({urls, label, height, fit, dotsAt = 'bottom', style}) => {
   const {t} = useTranslation();
   const [reached, setReached] = useState(0);
   const [enlarged, setEnlarged] = useState(null);
@@ -35,7 +35,7 @@ const PhotoPager = ({urls, label, height, fit, style}) => {
         )}
       />
       {total > 1 && (
-        <Dots aria-hidden>
+        <Dots aria-hidden $edge={dotsAt}>
           {urls.map((url, page) => (
             <Dot key={page} $current={page === index} />
           ))}

@@ -79,7 +79,13 @@ const Stage = ({
         <Middle>
           {pictured && (
             <Showcase>
-              <PhotoPager key={id} urls={urls} label={label} fit="contain" />
+              <PhotoPager
+                key={id}
+                urls={urls}
+                label={label}
+                fit="contain"
+                dotsAt="top"
+              />
             </Showcase>
           )}
           {focused && <OfflineBanner edge />}

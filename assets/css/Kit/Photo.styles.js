@@ -29,7 +29,7 @@ export const PagerFrame = styled.View`
 
 export const Dots = styled.View`
   position: absolute;
-  bottom: ${space(3)};
+  ${({$edge}) => $edge}: ${space(3)};
   align-self: center;
   flex-direction: row;
   gap: ${space(1.5)};
