@@ -4,6 +4,9 @@ import {useDispatch} from 'react-redux';
 import {useConnection} from '../context/ConnectionContext';
 import {api} from '../store/api/base';
 
+// A pushed screen gains focus before the one under it loses it, so only the last one out leaves.
+let screensInLobby = 0;
+
 /** Keeps a list of shows fresh for as long as its screen is in front. */
 const useLobby = () => {
   const connection = useConnection();
@@ -18,11 +21,15 @@ const useLobby = () => {
           dispatch(api.util.invalidateTags(['Shows']));
         }
       };
+      screensInLobby += 1;
       join();
       const stop = connection.on('connect', join);
       return () => {
         stop();
-        connection.request('lobby:leave');
+        screensInLobby -= 1;
+        if (screensInLobby === 0) {
+          connection.request('lobby:leave');
+        }
       };
     }, [connection, dispatch]),
   );
