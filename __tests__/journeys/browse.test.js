@@ -1,47 +1,19 @@
-import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
 import {LIMITS} from '@dallal/rules/limits';
 import {links} from '@dallal/rules/links';
-import {draftShow, liveShow} from '../../dev/shows.js';
+import {liveShow} from '../../dev/shows.js';
 import {until} from '../../dev/waiting.js';
 import {expect, startApp} from '../support/browser.js';
-
-const HOUR_MS = 3_600_000;
+import {HOUR, scheduledShow} from '../support/sales.js';
 
 let app;
 before(async () => (app = await startApp()));
 afterEach(() => app.closePhones());
 after(() => app.stop());
 
-const scheduledShow = async (seller, choices) => {
-  const {id} = await draftShow(seller, choices);
-  const scheduledAt = new Date(app.clock.now() + HOUR_MS).toISOString();
-  return seller.post(`/shows/${id}/schedule`, {scheduledAt});
-};
-
-/** A buyer looking at the details of a new seller's upcoming show. */
-const visitShow = async (sellerName, choices, conditions) => {
-  const seller = await app.person(sellerName);
-  const buyer = await app.person('Noor');
-  const show = await scheduledShow(seller, choices);
-  const phone = await app.phone({
-    user: buyer,
-    link: links.show(show.id),
-    ...conditions,
-  });
-  await expect(phone.role('heading', show.title)).toBeVisible();
-  return {
-    seller,
-    buyer,
-    show,
-    phone,
-    stored: () => buyer.get(`/shows/${show.id}`),
-  };
-};
-
 test('Home learns by itself that a show went live and that it ended', async () => {
   const seller = await app.person('Faisal');
-  const show = await scheduledShow(seller, {title: 'Thursday divers'});
+  const show = await scheduledShow(app, seller, {title: 'Thursday divers'});
   const phone = await app.phone({user: await app.person('Noor')});
   const card = phone.button(/^Thursday divers/);
 
@@ -58,10 +30,16 @@ test('Home learns by itself that a show went live and that it ended', async () =
   await expect(phone.text('No shows yet')).toBeVisible();
 });
 
-test('a category lists only its own shows', async () => {
+test('a category lists only its own shows, and learns that one was cancelled', async () => {
   const seller = await app.person('Bader');
-  await scheduledShow(seller, {title: 'Desert classics', categories: ['Cars']});
-  await scheduledShow(seller, {title: 'Gulf rupees', categories: ['Coins']});
+  const cars = await scheduledShow(app, seller, {
+    title: 'Desert classics',
+    categories: ['Cars'],
+  });
+  await scheduledShow(app, seller, {
+    title: 'Gulf rupees',
+    categories: ['Coins'],
+  });
   const phone = await app.phone({user: await app.person('Noor')});
 
   await phone.tab('Upcoming').click();
@@ -71,78 +49,34 @@ test('a category lists only its own shows', async () => {
   await expect(phone.role('heading', 'Cars')).toBeVisible();
   await expect(phone.button(/^Desert classics/)).toBeVisible();
   await expect(phone.button(/^Gulf rupees/)).toBeHidden();
+
+  await seller.delete(`/shows/${cars.id}`);
+  await expect(phone.text('No shows yet')).toBeVisible();
 });
 
-test("following brings a seller's shows to the Following tab until it is undone", async () => {
-  const {phone, stored} = await visitShow('Mishari', {title: 'Amber beads'});
+test('a list brings its second page when it is scrolled to the end', async () => {
+  const seller = await app.person('Fahad');
+  for (let n = 1; n <= LIMITS.pageRows + 1; n += 1) {
+    const choices = {title: `Handsets ${n}`, categories: ['Phones'], items: []};
+    await scheduledShow(app, seller, choices);
+  }
+  const phone = await app.phone({user: await app.person('Noor')});
+  const last = phone.page.getByText(`Handsets ${LIMITS.pageRows + 1}`);
 
-  await phone.button('Follow seller').click();
-  await phone.button('Back').click();
-  await phone.tab('Following').click();
-  await expect(phone.button(/^Amber beads/)).toBeVisible();
-
-  await phone.tab('Account').click();
-  await phone.button('Following').click();
-  await expect(phone.text('Mishari')).toBeVisible();
-  await phone.button('Following').click();
-  await expect(phone.text("You don't follow anyone yet")).toBeVisible();
-  assert.equal((await stored()).following, false);
-});
-
-test('the last of many fast taps on Follow is the one that stands', async () => {
-  const {phone, stored} = await visitShow('Yousef');
-  const sent = [];
-  let held = true;
-  await phone.page.route('**/follow', async route => {
-    sent.push(route.request().method());
-    await until(() => !held);
-    await route.continue();
+  await phone.tab('Upcoming').click();
+  await phone.button('Phones').click();
+  await expect(phone.role('heading', 'Phones')).toBeVisible();
+  await phone.text('Handsets 1').hover();
+  await until(async () => {
+    await phone.page.mouse.wheel(0, 600);
+    return last.count();
   });
 
-  for (const label of [
-    'Follow seller',
-    'Following',
-    'Follow seller',
-    'Following',
-  ]) {
-    await phone.button(label).click();
-  }
-  const undone = phone.page.waitForResponse(
-    reply => reply.request().method() === 'DELETE',
-  );
-  held = false;
-  await undone;
-
-  assert.deepEqual(sent, ['PUT', 'DELETE']);
-  assert.equal((await stored()).following, false);
-  await expect(phone.button('Follow seller')).toBeVisible();
-});
-
-test('a follow that could not be saved is taken back, with the reason', async () => {
-  const {phone} = await visitShow('Hamad');
-  await phone.goOffline();
-
-  await phone.button('Follow seller').click();
-
-  await expect(phone.role('alert')).toContainText(/connection/i);
-  await expect(phone.button('Follow seller')).toBeVisible();
-});
-
-test('a reminder is listed under Reminders and can be removed there', async () => {
-  const {phone, stored} = await visitShow('Dana', {title: 'Pearl night'});
-
-  await phone.button('Remind me').click();
-  await expect(phone.button('Reminder set')).toBeVisible();
-  await phone.button('Back').click();
-  await phone.button('Reminders').click();
-  await phone.button('Remove the reminder for Pearl night').click();
-
-  await expect(phone.text('No reminders yet')).toBeVisible();
-  assert.equal((await stored()).reminded, false);
+  await expect(last).toHaveCount(1);
 });
 
 test('search finds a lot under another Arabic spelling, and opens it', async () => {
-  await scheduledShow(await app.person('بو خالد'), {
+  await scheduledShow(app, await app.person('بو خالد'), {
     items: [{}, {title: 'ساعة أوميغا 15', description: 'مع العلبة والأوراق'}],
   });
   const user = await app.person('نورة', {locale: 'ar'});
@@ -175,127 +109,35 @@ test("blocking a seller who was found by search hides that seller's shows", asyn
   await expect(phone.button(/^Old brass/)).toBeVisible();
 });
 
-test('a shared link gives a page that leads back to the show in the app', async () => {
-  const {phone, show} = await visitShow('Salem', {title: 'Rare stamps'});
+test('a show past its time reads "Running late" until its seller starts it', async () => {
+  const seller = await app.person('Waleed');
+  const show = await scheduledShow(app, seller, {title: 'Old maps'});
+  const user = await app.person('Noor');
+  await user.put(`/sellers/${seller.id}/follow`);
+  await app.advance(HOUR);
+  const phone = await app.phone({user});
 
-  await phone.button('Share').click();
-
-  const {message, url} = await until(
-    async () => (await phone.record()).shared[0],
-  );
-  const page = await (await fetch(url)).text();
-  assert.match(message, /Rare stamps/);
-  assert.match(page, /Rare stamps/);
-  assert.ok(page.includes(links.show(show.id)));
-});
-
-test('a starred lot calls the buyer to the room when it opens', async () => {
-  const {phone, seller, show, stored} = await visitShow('Talal', {
-    items: [{}, {title: 'Moon phase'}],
-  });
-
-  await phone.role('switch', 'Call me for Moon phase').click();
-  await phone.role('checkbox', 'My picks (1)').click();
-  await expect(phone.text('Watch 1')).toBeHidden();
-  assert.deepEqual(
-    (await stored()).items.map(item => item.called),
-    [false, true],
-  );
+  await phone.tab('Following').click();
+  await expect(phone.button(/^Old maps/)).toContainText('Running late');
+  await phone.button(/^Old maps/).click();
+  await expect(phone.role('heading', 'Old maps')).toBeVisible();
+  await expect(phone.text('Running late')).toBeVisible();
 
   await seller.post(`/shows/${show.id}/start`);
   await expect(phone.button('Join live')).toBeVisible();
-  const host = await seller.connect();
-  await host.ask('lot:open', {itemId: show.items[1].id, timerSec: null});
-
-  const alert = await until(async () => (await phone.record()).alerts[0]);
-  assert.match(alert.title + alert.body, /Moon phase/);
-  assert.equal(alert.link, links.room(show.id));
+  await expect(phone.text('Running late')).toBeHidden();
 });
 
-test('a maximum left before the show bids for the buyer, but not past the budget', async () => {
-  const {phone, seller, buyer, show, stored} = await visitShow('Jassim');
-  const itemId = show.items[0].id;
-
-  await phone.button(/^Budget for this show/).click();
-  await phone.field('Your budget').fill('٣٠٠');
-  await phone.button('Save budget').click();
-  await expect(phone.text('300.000 KWD, seen only by you')).toBeVisible();
-
-  await phone.button(/Watch 1/).click();
-  await phone.button('Set a secret maximum').click();
-  await phone.field('Your maximum').fill('1,250');
-  await phone.button('1.250 KWD').click();
-  await phone.button('Save maximum').click();
-  await expect(
-    phone.role('alert').filter({hasText: '100.000 KWD'}),
-  ).toBeVisible();
-  await phone.field('Your maximum').fill('1,250');
-  await phone.button('1,250.000 KWD').click();
-  await phone.button('Save maximum').click();
-  await phone.button('Yes, up to 1,250.000 KWD').click();
-  await expect(phone.text(/We'll stop at .300\.000/)).toBeVisible();
-  assert.equal((await stored()).items[0].myMaximum, '1250.000');
-
-  await seller.post(`/shows/${show.id}/start`);
-  const rival = await (await app.person('Rival')).connect();
-  await rival.ask('show:join', {showId: show.id});
-  await (await seller.connect()).ask('lot:open', {itemId, timerSec: null});
-  await rival.ask('bid:place', {itemId, amount: 150});
-  const answered = await rival.hear(
-    'lot:state',
-    lot => lot.price === '155.000',
-  );
-  assert.equal(answered.leaderId, buyer.id);
-  await rival.ask('bid:place', {itemId, amount: 400});
-  const passed = await rival.hear('lot:state', lot => Number(lot.price) >= 400);
-  assert.equal(passed.leaderName, 'Rival');
-});
-
-test('a maximum can be withdrawn, and a lost answer is found out', async () => {
-  const {phone, stored} = await visitShow('Nasser');
-
-  await phone.button(/Watch 1/).click();
-  await phone.button('Set a secret maximum').click();
-  await phone.field('Your maximum').fill('180');
-  await phone.button('Save maximum').click();
-  await phone.button('Change your maximum').click();
-  phone.line.stallReplies();
-  await phone.button('Withdraw maximum').click();
-  await expect.poll(async () => (await stored()).items[0].myMaximum).toBeNull();
-  phone.line.cut();
-  await expect(phone.text(/^Maximum not confirmed/)).toBeVisible();
-  phone.line.mend();
-
-  await expect(phone.button('Set a secret maximum')).toBeVisible();
-});
-
-test('a maximum that reaches the server late is not kept', async () => {
-  const {phone, stored} = await visitShow('Khaled');
-  await phone.button(/Watch 1/).click();
-  await phone.button('Set a secret maximum').click();
-  await phone.field('Your maximum').fill('180');
-  await phone.button('Save maximum').click();
-  await phone.button('Change your maximum').click();
-  await phone.field('Your maximum').fill('900');
-
-  await app.advance(10_000);
-  await phone.button('Save maximum').click();
-
-  await expect(phone.text(/your maximum hasn't changed/)).toBeVisible();
-  await expect(phone.field('Your maximum')).toHaveValue('900');
-  assert.equal((await stored()).items[0].myMaximum, '180.000');
-});
-
-test('a show of 500 lots draws only those near the screen', async () => {
-  const items = Array.from({length: LIMITS.items}, () => ({}));
-  const {phone} = await visitShow('Adel', {items});
-  const stars = phone.page.getByRole('switch');
-
-  await phone.page.mouse.move(200, 400);
-  await until(async () => {
-    await phone.page.mouse.wheel(0, 600);
-    return phone.text('Watch 100').count();
+test('an alert tapped while the app is closed opens its room, with Home behind it', async () => {
+  const show = await liveShow(await app.person('Saud'), {
+    title: 'Silver rings',
+  });
+  const phone = await app.phone({
+    user: await app.person('Noor'),
+    alertLink: links.room(show.id),
   });
 
-  assert.ok((await stars.count()) < 80);
+  await phone.button('Leave room').click();
+
+  await expect(phone.button(/^Silver rings/)).toContainText('Live');
 });

@@ -33,10 +33,17 @@ const failRequestsWhileOffline = conditions => {
 /**
  * A phone made of a browser page: the `services` that the app is handed, and the `controls`
  * that work it from outside. Each `name` has storage of its own, and so a session of its own.
+ * The app starts as if from the shared `link`, or from a tapped alert that holds `alertLink`.
  */
-export const createDevice = ({name, language, link = null, ...initial}) => {
+export const createDevice = ({
+  name,
+  language,
+  link = null,
+  alertLink = null,
+  ...initial
+}) => {
   const conditions = createConditions(initial);
-  const notifications = createNotifications();
+  const notifications = createNotifications(alertLink);
   const video = createFakeVideo();
   const linkListeners = new Set();
   const record = {

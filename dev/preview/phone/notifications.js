@@ -4,7 +4,7 @@ const element = (tag, textContent) =>
   Object.assign(document.createElement(tag), {textContent, dir: 'auto'});
 
 /** Notifications as banners to tap. Like a phone's, each stays in the `tray` after its banner has gone. */
-export const createNotifications = () => {
+export const createNotifications = launchLink => {
   const listeners = new Set();
   const tray = new Map();
   const scheduled = new Map();
@@ -61,7 +61,7 @@ export const createNotifications = () => {
           listeners.delete(listener);
         };
       },
-      initialLink: async () => null,
+      initialLink: async () => launchLink,
     },
   };
 };
