@@ -2,6 +2,7 @@ import {useEffect, useMemo, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {NoticeActions, NoticeState} from '../../context/NoticeContext';
 import NoticeLayer from './NoticeLayer';
+import useToaster from './useToaster';
 
 const readingTimeMs = text => 3000 + text.length * 40;
 
@@ -9,6 +10,7 @@ const KitProvider = ({children}) => {
   const [layers, setLayers] = useState([]);
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
+  const toaster = useToaster(setToast);
 
   useEffect(() => {
     if (toast) {
@@ -23,14 +25,14 @@ const KitProvider = ({children}) => {
 
   const actions = useMemo(
     () => ({
-      setToast,
+      toaster,
       setQuestion,
       addLayer: id => {
         setLayers(ids => [...ids, id]);
         return () => setLayers(ids => ids.filter(other => other !== id));
       },
     }),
-    [],
+    [toaster],
   );
   const state = useMemo(
     () => ({topLayer: layers.at(-1), toast, question}),

@@ -11,9 +11,20 @@ import Price from './Price';
 import Stack from './Stack';
 import Text from './Text';
 
-const LotRow = ({item, caption, currency, onPress, trailing, style}) => {
+const MaximumBadge = ({amount, currency}) => {
   const {t} = useTranslation();
   const format = useFormat();
+  return (
+    <Badge
+      tone="brand"
+      icon="lock-closed"
+      label={t('kit.maximum.badge', {amount: format.money(amount, currency)})}
+    />
+  );
+};
+
+const LotRow = ({item, caption, currency, onPress, trailing, style}) => {
+  const {t} = useTranslation();
   const {amount, labelKey} = priceOf(item);
 
   return (
@@ -46,13 +57,7 @@ const LotRow = ({item, caption, currency, onPress, trailing, style}) => {
             />
           </Stack>
           {item.myMaximum && isUndecided(item) && (
-            <Badge
-              tone="brand"
-              icon="lock-closed"
-              label={t('kit.maximum.badge', {
-                amount: format.money(item.myMaximum, currency),
-              })}
-            />
+            <MaximumBadge amount={item.myMaximum} currency={currency} />
           )}
         </Stack>
       </LotBody>

@@ -2,14 +2,12 @@ import {useTranslation} from 'react-i18next';
 import Badge from './Badge';
 import StatusPill from './StatusPill';
 
-const LotStatus = ({item: {status, won}}) => {
+const WonBadge = () => {
   const {t} = useTranslation();
-  if (won) {
-    return (
-      <Badge solid tone="success" icon="trophy" label={t('kit.lot.won')} />
-    );
-  }
-  return status !== 'pending' && <StatusPill status={status} />;
+  return <Badge solid tone="success" icon="trophy" label={t('kit.lot.won')} />;
 };
+
+const LotStatus = ({item: {status, won}}) =>
+  won ? <WonBadge /> : status !== 'pending' && <StatusPill status={status} />;
 
 export default LotStatus;
