@@ -53,7 +53,9 @@ const LotList = ({
         data={items}
         renderItem={renderItem}
         initialNumToRender={8}
-        maxToRenderPerBatch={4}
+        // Small batches, a frame apart, fill as fast as large ones and never hold up a tap.
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
         windowSize={7}
         contentContainerStyle={listContent(theme, 0)}
         ListHeaderComponent={header ? <ListHead>{header}</ListHead> : null}
