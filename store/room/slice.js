@@ -1,6 +1,9 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {SHOULD_AUTOBATCH, createSlice} from '@reduxjs/toolkit';
 import {sessionEnded} from '../session';
 import {SERVER_EVENTS, addMessages, releaseShownBid} from './events';
+
+// A busy room sends these faster than a slow phone draws, so they share one redraw a frame.
+const FLOODING = ['lot:state', 'bid:new', 'chat:message'];
 
 const initialState = {
   showId: null,
@@ -49,7 +52,10 @@ const slice = createSlice({
       room.joined = false;
     },
     heard: {
-      prepare: (event, payload) => ({payload, meta: {event}}),
+      prepare: (event, payload) => ({
+        payload,
+        meta: {event, [SHOULD_AUTOBATCH]: FLOODING.includes(event)},
+      }),
       reducer: (room, {payload, meta}) => {
         if ((payload.showId ?? room.showId) === room.showId) {
           SERVER_EVENTS[meta.event](room, payload);

@@ -21,6 +21,7 @@ jest.mock('../../../components/Kit/Text', () =>
   jest.fn(jest.requireActual('../../../components/Kit/Text').default),
 );
 
+const FRAME_MS = 17;
 const SHOW = {
   id: SHOW_ID,
   title: 'Evening watches',
@@ -58,8 +59,13 @@ const navigation = {
 let store;
 let closesAt;
 
-const hear = event => act(async () => store.dispatch(heard(...event)));
 const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+const hear = async (...events) => {
+  for (const event of events) {
+    await act(async () => store.dispatch(heard(...event)));
+  }
+  await wait(FRAME_MS);
+};
 const drawnBy = async change => {
   Text.mockClear();
   await change();
@@ -120,6 +126,17 @@ test('a new price redraws the price, the count and the quick bids, and no more',
     '+5',
     'Bid 125.000 KWD',
   ]);
+});
+
+test('prices that arrive within one frame draw only the last', async () => {
+  const drawn = await drawnBy(() =>
+    hear(
+      lotState(2, {closesAt, price: '110.000'}),
+      lotState(3, {closesAt, price: '120.000'}),
+    ),
+  );
+  expect(drawn).toContain('120.000 KWD');
+  expect(drawn).not.toContain('110.000 KWD');
 });
 
 test('a tick redraws only the countdown', async () => {
