@@ -58,6 +58,8 @@ export const watchPreview = async onBuild => {
           }
         : {files: byName(result)},
     );
+  // A watching esbuild outlives a parent that exits with its last ping unanswered.
+  process.once('exit', esbuild.stop);
   const context = await esbuild.context({
     ...optionsFor('development'),
     plugins: [{name: 'report', setup: build => build.onEnd(report)}],
