@@ -17,7 +17,7 @@ const read = locale => {
       .flatMap(file =>
         flatten(
           JSON.parse(readFileSync(path.join(folder, file))),
-          file.split('.')[0],
+          path.basename(file, '.json'),
         ),
       ),
   );
