@@ -88,8 +88,32 @@ test("iOS opens the app's links, and refuses plain HTTP to the internet", () => 
     `${info.CFBundleURLTypes[0].CFBundleURLSchemes}://`,
     LINK_PREFIX,
   );
-  assert.match(readProjectFile(APP, 'AppDelegate.swift'), /RCTLinkingManager/);
+  assert.match(
+    readProjectFile(APP, 'SceneDelegate.swift'),
+    /RCTLinkingManager/,
+  );
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+});
+
+test('iOS starts the app in a scene, without which iOS 27 stops it at launch', () => {
+  const [scene] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  const compiled = target
+    .getSourcesBuildPhase()
+    .props.files.map(({props}) => props.fileRef.getRealPath());
+  assert.equal(
+    scene.UISceneDelegateClassName,
+    '$(PRODUCT_MODULE_NAME).SceneDelegate',
+  );
+  assert.deepEqual(compiled, [
+    inProject(APP, 'AppDelegate.swift'),
+    inProject(APP, 'SceneDelegate.swift'),
+  ]);
+  assert.match(
+    readProjectFile(APP, 'SceneDelegate.swift'),
+    /UIWindow\(windowScene:.*startReactNative/s,
+  );
 });
 
 test('the privacy manifest declares the contact details, and no tracking', () => {
