@@ -51,6 +51,10 @@ test("Android opens the app's links in the running app", () => {
   assert.equal(`${data.scheme}://`, LINK_PREFIX);
   assert.ok(category.some(({name}) => name.endsWith('BROWSABLE')));
   assert.equal(application.activity.launchMode, 'singleTask');
+  assert.match(
+    readProjectFile(MAIN, 'java/app/dallal/MainActivity.kt'),
+    /onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)/,
+  );
 });
 
 test('Android copies no private data to a backup or another phone', () => {

@@ -2,6 +2,7 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   EventType,
   TriggerType,
 } from '@notifee/react-native';
@@ -12,14 +13,23 @@ const CHANNEL_ID = 'alerts';
 const pressListeners = new Set();
 // Android drops a notification whose channel does not exist yet.
 let channelCreated;
+// iOS reports the tap that started the app only as an event, which can come before any screen.
+let unheardLink = null;
 
 const linkOf = notification => notification?.data?.link ?? null;
 
 const reportPress = async ({type, detail}) => {
   const link = linkOf(detail.notification);
-  if (type === EventType.PRESS && link) {
-    pressListeners.forEach(listener => listener(link));
+  if (type !== EventType.PRESS || !link) {
+    return;
   }
+  if (pressListeners.size === 0) {
+    unheardLink = link;
+    return;
+  }
+  pressListeners.forEach(listener => listener(link));
+  // Until this is read, Android keeps the tap and gives it as the cause of the next start.
+  await notifee.getInitialNotification();
 };
 
 // notifee wants its background handler before any screen is drawn.
@@ -41,6 +51,8 @@ const toNotification = ({id, title, body, link}) => ({
     channelId: CHANNEL_ID,
     smallIcon: 'ic_notification',
     pressAction: {id: 'default'},
+    // Otherwise Android cuts the body off, often before the price.
+    style: {type: AndroidStyle.BIGTEXT, text: asPlainText(body)},
   },
   ios: {sound: 'default'},
 });
@@ -87,6 +99,10 @@ export const notifications = {
       pressListeners.delete(listener);
     };
   },
-  initialLink: async () =>
-    linkOf((await notifee.getInitialNotification())?.notification),
+  initialLink: async () => {
+    const launch = await notifee.getInitialNotification();
+    const link = unheardLink ?? linkOf(launch?.notification);
+    unheardLink = null;
+    return link;
+  },
 };

@@ -41,6 +41,7 @@ test('an alert is shown under its id, carries its link and opens the app', async
         android: {
           channelId: 'alerts',
           pressAction: {launchActivity: 'default'},
+          style: {text: reminder.body},
         },
       },
     }),
@@ -110,10 +111,26 @@ test.each([
     await send({type: EventType.DISMISSED, detail: {notification}});
     await send({type: EventType.PRESS, detail: {notification}});
     stop();
-    await send({type: EventType.PRESS, detail: {notification}});
     expect(listener.mock.calls).toEqual([[reminder.link]]);
   },
 );
+
+test('a tap that no screen was there to hear is given at the start, once', async () => {
+  const listener = jest.fn();
+  notifications.onPress(listener)();
+  await inBackground({type: EventType.PRESS, detail: {notification}});
+  expect(listener).not.toHaveBeenCalled();
+  expect(await notifications.initialLink()).toBe(reminder.link);
+  expect(await notifications.initialLink()).toBeNull();
+});
+
+test('a tap that was followed is not followed again at the next start', async () => {
+  system.getInitialNotification.mockResolvedValueOnce({notification});
+  const stop = notifications.onPress(jest.fn());
+  await inBackground({type: EventType.PRESS, detail: {notification}});
+  stop();
+  expect(await notifications.initialLink()).toBeNull();
+});
 
 test('a cold start gives the link of the alert that caused it, if one did', async () => {
   expect(await notifications.initialLink()).toBeNull();
