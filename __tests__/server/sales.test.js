@@ -195,13 +195,17 @@ test('wins and results page without a gap or a repeat, even when lots closed tog
   );
 });
 
-test("the CSV is in the seller's language, keeps decimals and phones, and holds no formula", async () => {
+test("the CSV is in the seller's language, keeps decimals, phones and titles as they are, and holds no formula", async () => {
   const seller = await server.person('سالم', {locale: 'ar'});
   const buyer = await server.person('@SUM(1)');
   const show = await playedShow(server, seller, [
     {title: 'ساعة "أوميغا", ذهب', bids: [[buyer, 1250.5]]},
     {title: '=1+1', bids: [[buyer, 100]]},
     {title: 'a;=1+1', bids: []},
+    ...['00123', '1/2', 'March 1968', 'Rolex 1968'].map(title => ({
+      title,
+      bids: [],
+    })),
   ]);
   await seller.post(`/items/${show.items[1].id}/fall-through`);
   const {url} = await seller.post(`/shows/${show.id}/export`);
@@ -216,6 +220,10 @@ test("the CSV is in the seller's language, keeps decimals and phones, and holds 
       `1,"ساعة ""أوميغا"", ذهب",بيعت,"1,250.500 د.ك",1250.500,'@SUM(1),\u200e${buyer.phone},`,
       "2,'=1+1,تعثّر البيع,,,,,",
       "3,a;'=1+1,لم تُبَع,,,,,",
+      '4,\u200e00123,لم تُبَع,,,,,',
+      '5,\u200e1/2,لم تُبَع,,,,,',
+      '6,\u200eMarch 1968,لم تُبَع,,,,,',
+      '7,Rolex 1968,لم تُبَع,,,,,',
       '',
     ],
   );

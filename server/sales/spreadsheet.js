@@ -1,3 +1,4 @@
+import {LOCALES} from '@dallal/rules/catalogue';
 import {formatAmount} from '@dallal/rules/money';
 import {stringify} from 'csv-stringify/sync';
 import {t} from './wording.js';
@@ -5,8 +6,40 @@ import {t} from './wording.js';
 // Excel reads +965… as a sum. Behind this invisible mark it is text, and its plus stays on the left in Arabic.
 const LEFT_TO_RIGHT = '\u200e';
 
+const FORMULA_SIGN = '[=+\\-@＝＋－＠]';
+const STARTS_A_FORMULA = new RegExp(`^${FORMULA_SIGN}`);
 // In some regions Excel also starts a cell at each semicolon, where `escape_formulas` does not look.
-const asText = typed => typed?.replace(/;(?=[\s"]*[=+\-@＝＋－＠])/g, ";'");
+const SPLITS_OFF_A_FORMULA = new RegExp(`;(?=[\\s"]*${FORMULA_SIGN})`, 'g');
+
+const monthNames = (locale, month) =>
+  Array.from({length: 12}, (_, index) =>
+    new Date(2000, index, 15).toLocaleString(locale, {month}).toLowerCase(),
+  );
+
+/** The words that can be part of a number, a time, a date or a truth value. */
+const VALUE_WORDS = new Set([
+  'e',
+  'am',
+  'pm',
+  'true',
+  'false',
+  ...LOCALES.flatMap(locale => [
+    ...monthNames(locale, 'short'),
+    ...monthNames(locale, 'long'),
+  ]),
+]);
+
+/** Whether a spreadsheet might turn it into something else: the plate 00123 into 123, or the size 1/2 into a date. */
+const readsAsValue = text =>
+  !STARTS_A_FORMULA.test(text) &&
+  (text.toLowerCase().match(/\p{L}+/gu) ?? []).every(word =>
+    VALUE_WORDS.has(word),
+  );
+
+const asText = typed =>
+  typed &&
+  (readsAsValue(typed) ? LEFT_TO_RIGHT : '') +
+    typed.replace(SPLITS_OFF_A_FORMULA, ";'");
 
 const outcomeOf = ({status, completedAt, fellThroughAt}) =>
   (completedAt && 'completed') || (fellThroughAt && 'fellThrough') || status;
