@@ -62,6 +62,28 @@ test('a refused login gets two lines of advice', async context => {
 });
 
 test(
+  'the bundler ends with the server, even one too busy to answer its last ping',
+  {timeout: 120_000},
+  async context => {
+    const script = `
+      import {watchPreview} from '${new URL('../../dev/preview/bundle.js', import.meta.url)}';
+      await watchPreview(() => {});
+      await new Promise(resolve => setTimeout(resolve, 3000));
+      for (const end = Date.now() + 1500; Date.now() < end; );
+      process.exit();`;
+    const child = spawn(process.execPath, [
+      '--input-type=module',
+      '-e',
+      script,
+    ]);
+    context.after(() => child.stderr.destroy());
+
+    // The bundler shares this pipe, which therefore closes only when both have ended.
+    assert.deepEqual(await once(child, 'close'), [0, null]);
+  },
+);
+
+test(
   'it creates its database and starts empty, and a second run with samples adds nothing',
   {timeout: 180_000},
   async context => {
