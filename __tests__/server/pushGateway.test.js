@@ -10,6 +10,7 @@ import {
   people,
   playedShow,
   registerDevice,
+  schedule,
   scheduledShow,
 } from '../support/sales.js';
 import {startServer} from '../support/server.js';
@@ -107,6 +108,35 @@ test('a phone that was away gets what has not expired, until it acknowledges it'
   const phone = await buyer.connect();
   await phone.hear('alert');
   assert.equal(phone.all('alert')[0].collapseKey, `sale:${itemId}`);
+});
+
+test('a phone that was away is told nothing that has since become false', async () => {
+  const [seller, buyer] = await people(server, 'Salem', 'Amal');
+  await registerDevice(buyer);
+  const remindedShow = async () => {
+    const show = await scheduledShow(server, seller);
+    await buyer.put(`/shows/${show.id}/reminder`);
+    return show;
+  };
+  const [kept, moved, cancelled, ended] = await Promise.all(
+    Array.from({length: 4}, remindedShow),
+  );
+  await buyer.put(`/items/${ended.items[0].id}/call`);
+  await server.advance(46 * MINUTE);
+
+  await schedule(server, seller, moved, 3 * HOUR);
+  await seller.post(`/shows/${ended.id}/start`);
+  await server.jobsDone();
+  await (await seller.connect()).ask('show:end', {showId: ended.id});
+  await seller.delete(`/shows/${cancelled.id}`);
+  await server.jobsDone();
+
+  const phone = await buyer.connect();
+  await until(() => phone.all('alert').some(({kind}) => kind === 'cancelled'));
+  assert.deepEqual(
+    phone.all('alert').map(({collapseKey}) => collapseKey),
+    [`reminder:${kept.id}`, `show:${cancelled.id}`],
+  );
 });
 
 test('an alert that a killed process had taken is sent by another', async t => {

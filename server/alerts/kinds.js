@@ -55,6 +55,7 @@ const lotCall = {
   audience: crowd(CALLERS),
   link: links.room,
   thread: 'lot',
+  fleeting: true,
 };
 const toBuyer = {
   audience: party('buyerId'),
@@ -72,7 +73,8 @@ const offerOutcome = {
 
 /**
  * Every alert. One is dropped unsent when it no longer `holds`. Alerts about one thing in the
- * same `thread` share a collapse key, so the newer replaces the older on the phone.
+ * same `thread` share a collapse key, so the newer replaces the older on the phone. A `fleeting`
+ * one can turn false with nothing to replace it, so it is checked again after any wait.
  */
 export const KINDS = {
   reminder: {
@@ -82,6 +84,7 @@ export const KINDS = {
     audience: crowd(REMINDED),
     link: links.show,
     thread: 'reminder',
+    fleeting: true,
     expiry: show => Date.parse(show.scheduledAt),
   },
   live: {
@@ -90,6 +93,7 @@ export const KINDS = {
     audience: crowd(REMINDED, FOLLOWERS),
     link: links.room,
     thread: 'show',
+    fleeting: true,
     expiry: lasting(HOUR_MS),
   },
   cancelled: {
@@ -115,6 +119,7 @@ export const KINDS = {
     audience: crowd(MAXIMUM_HOLDERS),
     link: links.show,
     thread: 'change',
+    fleeting: true,
     expiry: lasting(WEEK_MS),
   },
   won: {
@@ -132,4 +137,19 @@ export const KINDS = {
   offer_accepted: offerOutcome,
   offer_declined: offerOutcome,
   offer_expired: offerOutcome,
+};
+
+export const collapseKeyOf = (kind, subject) =>
+  `${KINDS[kind].thread}:${subject.id}`;
+
+/** Whether a message that has waited for its phone is still true. */
+export const stillHolds = async (db, {kind, collapseKey, expiresAt}) => {
+  const {subject: sql, holds, fleeting} = KINDS[kind];
+  if (!fleeting) {
+    return true;
+  }
+  const [, subjectId] = collapseKey.split(':');
+  const subject = await db.row(sql, [subjectId]);
+  // A reminder expires at the time that it was sent for.
+  return Boolean(subject) && holds(subject, {scheduledAt: expiresAt});
 };

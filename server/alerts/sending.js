@@ -4,7 +4,7 @@ import {formatAmount} from '@dallal/rules/money';
 import {REMINDER_MINUTES} from '@dallal/rules/shows';
 import {isolate} from '@dallal/rules/text';
 import {inGoodStanding, onSpeakingTerms} from '../core/standing.js';
-import {KINDS} from './kinds.js';
+import {collapseKeyOf, KINDS} from './kinds.js';
 import {t} from './wording.js';
 
 const SLICE = 500;
@@ -56,7 +56,7 @@ export const createSending = ({db, clock, jobs}, pushGateway) => {
 
   const deliver = async (alert, subject, devices, expiresAt) => {
     const {id, kind} = alert;
-    const {link, thread} = KINDS[kind];
+    const {link} = KINDS[kind];
     const wording = Object.fromEntries(
       LOCALES.map(locale => [locale, wordingOf(kind, subject, locale)]),
     );
@@ -69,7 +69,7 @@ export const createSending = ({db, clock, jobs}, pushGateway) => {
         kind,
         ...wording[locale],
         link: link(subject.showId),
-        collapseKey: `${thread}:${subject.id}`,
+        collapseKey: collapseKeyOf(kind, subject),
         expiresAt,
       })),
     );

@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader';
+import {stillHolds} from './kinds.js';
 
 // When a whole room rejoins or answers at once, its phones share a few queries.
 const IN_BATCHES = {
@@ -35,7 +36,8 @@ export const dropAlertsNaming = (tx, userId, whenLocked = '') =>
 
 /**
  * The PushGateway that needs no vendor. It holds each alert in PostgreSQL, and offers it over
- * the app's own socket, on whichever process that is, until the phone acknowledges it or it expires.
+ * the app's own socket, on whichever process that is, until the phone acknowledges it, it expires
+ * or it is no longer true.
  */
 export const createSocketPush = ({db, clock, sockets, peers, jobs, log}) => {
   const report = err => log.warn({err}, 'alerts left for the next connection');
@@ -47,9 +49,15 @@ export const createSocketPush = ({db, clock, sockets, peers, jobs, log}) => {
       [sessionIds, new Date(clock.now())],
     );
     const bySession = new Map(sessionIds.map(id => [id, []]));
-    rows.forEach(({sessionId, ...alert}) =>
-      bySession.get(sessionId).push(alert),
-    );
+    const verdicts = new Map();
+    for (const {sessionId, ...alert} of rows) {
+      if (!verdicts.has(alert.id)) {
+        verdicts.set(alert.id, await stillHolds(db, alert));
+      }
+      if (verdicts.get(alert.id)) {
+        bySession.get(sessionId).push(alert);
+      }
+    }
     return sessionIds.map(id => bySession.get(id));
   }, IN_BATCHES);
 
