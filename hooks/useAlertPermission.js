@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useServices} from '../context/ServicesContext';
 import {registerDevice} from '../store/api/alerts';
-import useConfirm from './useConfirm';
+import useOfferSettings from './useOfferSettings';
 import useToast from './useToast';
 
 /** Returns a function that readies the phone for alerts, or says why it cannot. */
@@ -10,20 +10,15 @@ const useAlertPermission = () => {
   const {t} = useTranslation();
   const {permissions} = useServices();
   const dispatch = useDispatch();
-  const confirm = useConfirm();
+  const offerSettings = useOfferSettings();
   const toast = useToast();
 
   return async () => {
     if ((await permissions.request('notifications')) !== 'granted') {
-      const wantsSettings = await confirm({
+      await offerSettings('notifications', {
         title: t('shell.alertsOff.title'),
         message: t('shell.alertsOff.message'),
-        confirmLabel: t('shell.alertsOff.open'),
-        cancelLabel: t('shell.alertsOff.later'),
       });
-      if (wantsSettings) {
-        permissions.openSettings();
-      }
       return false;
     }
     const {error} = await dispatch(registerDevice());

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../context/ServicesContext';
-import useConfirm from './useConfirm';
+import useOfferSettings from './useOfferSettings';
 
 /**
  * Gives `mayBroadcast()`, which asks for the camera and the microphone. When it
@@ -9,7 +9,7 @@ import useConfirm from './useConfirm';
 const useBroadcastPermission = () => {
   const {t} = useTranslation();
   const {permissions} = useServices();
-  const confirm = useConfirm();
+  const offerSettings = useOfferSettings();
 
   return async () => {
     const missing = [];
@@ -22,17 +22,12 @@ const useBroadcastPermission = () => {
     if (missing.length === 0) {
       return true;
     }
-    const toSettings = await confirm({
+    await offerSettings(missing[0], {
       title: t('selling.broadcast.title'),
       message: t(
         `selling.broadcast.${missing.length > 1 ? 'both' : missing[0]}`,
       ),
-      confirmLabel: t('selling.openSettings'),
-      cancelLabel: t('selling.notNow'),
     });
-    if (toSettings) {
-      permissions.openSettings();
-    }
     return false;
   };
 };

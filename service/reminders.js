@@ -1,5 +1,6 @@
 import {links} from '@dallal/rules/links';
-import {REMINDER_MINUTES, reminderTime, showAllows} from '@dallal/rules/shows';
+import {reminderTime, showAllows} from '@dallal/rules/shows';
+import {timeFormats} from '../utils/time';
 
 const ID_PREFIX = 'reminder:';
 
@@ -10,21 +11,26 @@ export const MAX_SCHEDULED = 50;
  * Makes the phone's scheduled alerts match the shows it should be reminded of,
  * so that a reminder arrives with the app closed. Each has the id under which
  * the server sends the same reminder, so the two show as one.
+ *
+ * A closed app cannot learn that a show was moved or cancelled, so the wording
+ * gives the time last known and promises nothing.
  */
 export const scheduleReminders = async ({
   notifications,
   shows,
   serverNow,
   t,
+  language,
 }) => {
+  const {zonedClock} = timeFormats({t, language});
   const due = shows
     .filter(show => showAllows(show, 'remind'))
     .map(show => ({
       inMs: reminderTime(show) - serverNow,
       alert: {
         id: ID_PREFIX + show.id,
-        title: t('shell.reminderTitle', {minutes: REMINDER_MINUTES}),
-        body: show.title,
+        title: t('shell.reminder.title', {title: show.title}),
+        body: t('shell.reminder.body', {time: zonedClock(show.scheduledAt)}),
         link: links.show(show.id),
       },
     }))

@@ -20,6 +20,9 @@ const settings = createSlice({
     appearanceChosen: (state, {payload: appearance}) => {
       state.appearance = appearance;
     },
+    alarmsOffered: state => {
+      state.wereAlarmsOffered = true;
+    },
   },
   extraReducers: builder =>
     // A choice made in the app beats the profile's, which beats the phone's.
@@ -31,10 +34,12 @@ const settings = createSlice({
   selectors: {
     selectLocale: state => state.locale,
     selectAppearance: state => state.appearance,
+    selectWereAlarmsOffered: state => Boolean(state.wereAlarmsOffered),
   },
 });
 
-export const {localeChosen, appearanceChosen} = settings.actions;
-export const {selectLocale, selectAppearance} = settings.selectors;
+export const {localeChosen, appearanceChosen, alarmsOffered} = settings.actions;
+export const {selectLocale, selectAppearance, selectWereAlarmsOffered} =
+  settings.selectors;
 
 export default settings.reducer;

@@ -39,8 +39,17 @@ export const timeFormats = ({t, language, now}) => {
     return time ? when(time) : t('kit.time.unscheduled');
   };
 
+  // For text that may be read in another time zone than it was written in.
+  const zonedClock = time => {
+    const offset = local(time)
+      .format('Z')
+      .replace(/^(.)0|:00$/g, '$1');
+    return `${clock(time)} (GMT${offset})`;
+  };
+
   return {
     clock,
+    zonedClock,
     day,
     when,
     showTime,

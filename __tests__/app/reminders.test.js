@@ -19,6 +19,7 @@ const scheduleOver = async (before, shows) => {
     shows,
     serverNow: SERVER_NOW,
     t: key => key,
+    language: 'en',
     notifications: {
       scheduledIds: async () => Object.keys(held),
       cancel: async id => delete held[id],

@@ -2,13 +2,19 @@ import {useTranslation} from 'react-i18next';
 import useAlertSwitch from '../../hooks/useAlertSwitch';
 import {useSetReminderMutation} from '../../store/api/browse';
 import Button from '../Kit/Button';
+import useOfferAlarms from './useOfferAlarms';
 
 const RemindButton = ({show}) => {
   const {t} = useTranslation();
   const [setReminder] = useSetReminderMutation();
-  const [reminded, choose] = useAlertSwitch(show.reminded, on =>
-    setReminder({showId: show.id, on}),
-  );
+  const offerAlarms = useOfferAlarms();
+  const [reminded, choose] = useAlertSwitch(show.reminded, async on => {
+    const outcome = await setReminder({showId: show.id, on});
+    if (on && !outcome.error) {
+      offerAlarms();
+    }
+    return outcome;
+  });
 
   return reminded ? (
     <Button

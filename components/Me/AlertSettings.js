@@ -1,13 +1,12 @@
 import {REMINDER_MINUTES} from '@dallal/rules/shows';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import useAlertPermission from '../../hooks/useAlertPermission';
 import useMe from '../../hooks/useMe';
 import Banner from '../Kit/Banner';
 import SwitchRow from '../Kit/SwitchRow';
 import RowGroup from './RowGroup';
+import useIsGranted from './useIsGranted';
 import useSavePreference from './useSavePreference';
 
 const KINDS = {
@@ -23,16 +22,8 @@ const AlertSettings = () => {
   const {permissions} = useServices();
   const ensureAlerts = useAlertPermission();
   const save = useSavePreference();
-  const [allowed, setAllowed] = useState(true);
-
-  // Checked again on a return from the phone's own Settings.
-  useEffect(() => {
-    const check = async () =>
-      setAllowed((await permissions.check('notifications')) === 'granted');
-    check();
-    const subscription = AppState.addEventListener('change', check);
-    return () => subscription.remove();
-  }, [permissions]);
+  const [allowed, checkAllowed] = useIsGranted('notifications');
+  const [punctual] = useIsGranted('alarms');
 
   return (
     <RowGroup title={t('me.alerts.title')}>
@@ -43,7 +34,18 @@ const AlertSettings = () => {
           message={t('me.alerts.off')}
           action={{
             label: t('me.alerts.allow'),
-            onPress: () => ensureAlerts().then(setAllowed),
+            onPress: () => ensureAlerts().then(checkAllowed),
+          }}
+        />
+      )}
+      {allowed && alerts.reminders && !punctual && (
+        <Banner
+          edge
+          icon="alarm"
+          message={t('me.alerts.late')}
+          action={{
+            label: t('me.alerts.allow'),
+            onPress: () => permissions.openSettings('alarms'),
           }}
         />
       )}

@@ -67,7 +67,7 @@ const PhotoSources = ({room, roomy, invalid, disabled, onPicked}) => {
           message={t(`selling.${trouble.source}.${trouble.status}`)}
           action={
             trouble.status === 'refused' && {
-              label: t('selling.openSettings'),
+              label: t('kit.openSettings'),
               onPress: () => permissions.openSettings(),
             }
           }

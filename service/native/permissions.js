@@ -2,6 +2,7 @@ import {Platform} from 'react-native';
 import {
   PERMISSIONS,
   RESULTS,
+  canScheduleExactAlarms,
   check,
   checkNotifications,
   openSettings,
@@ -26,12 +27,17 @@ const unguarded = {
   request: () => RESULTS.GRANTED,
 };
 
+// Android has no prompt for exact alarms, only a page in its Settings.
+const checkAlarms = async () =>
+  (await canScheduleExactAlarms()) ? RESULTS.GRANTED : RESULTS.BLOCKED;
+
 const ACCESS = {
   ...Platform.select({
     ios: {
       camera: guardedBy(PERMISSIONS.IOS.CAMERA),
       microphone: guardedBy(PERMISSIONS.IOS.MICROPHONE),
       gallery: guardedBy(PERMISSIONS.IOS.PHOTO_LIBRARY),
+      alarms: unguarded,
     },
     android: {
       camera: guardedBy(PERMISSIONS.ANDROID.CAMERA),
@@ -39,6 +45,7 @@ const ACCESS = {
       // Android's photo picker needs no permission, and Google Play refuses
       // an app that asks for the whole gallery to pick a few photos.
       gallery: unguarded,
+      alarms: {check: checkAlarms, request: checkAlarms},
     },
   }),
   notifications: {
@@ -51,5 +58,6 @@ const ACCESS = {
 export const permissions = {
   check: async name => ANSWERS[await ACCESS[name].check()],
   request: async name => ANSWERS[await ACCESS[name].request()],
-  openSettings: () => openSettings('application'),
+  openSettings: name =>
+    openSettings(name === 'alarms' ? 'alarms' : 'application'),
 };

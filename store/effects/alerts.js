@@ -1,30 +1,14 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {AppState} from 'react-native';
-import {scheduleReminders} from '../../service/reminders';
-import {alertsApi, registerDevice} from '../api/alerts';
+import {registerDevice} from '../api/alerts';
 import {selectRoomTells} from '../room/selectors';
-import {selectHasProfile, selectMe, selectToken} from '../session';
+import {selectHasProfile, selectToken} from '../session';
 import {selectLocale} from '../settings';
+import {followReminders} from './reminders';
 import {stopAll, watch} from './watch';
 
-const {remindedShows} = alertsApi.endpoints;
-const selectRemindedShows = remindedShows.select();
-
-// Null until both the list and the server's time are known: what the phone
-// already holds is then the best there is.
-const selectSchedule = createSelector(
-  [
-    state => selectRemindedShows(state).data,
-    state => selectMe(state)?.alerts.reminders,
-    state => state.connection.status === 'online',
-    selectLocale,
-  ],
-  (shows, wanted, online, locale) =>
-    shows && online ? {shows: wanted ? shows : [], locale} : null,
-);
-
-/** Shows the server's alerts, and keeps the phone's own reminders in step. */
-export const followAlerts = ({store, services, connection, i18n}) => {
+/** Shows the server's alerts and the phone's own reminders, to the signed-in user alone. */
+export const followAlerts = runtime => {
+  const {store, services, connection, i18n} = runtime;
   const {notifications, permissions} = services;
 
   // One at a time, so that nothing is scheduled after a sign-out has cleared.
@@ -60,23 +44,10 @@ export const followAlerts = ({store, services, connection, i18n}) => {
     watch(store, selectLocale, lng =>
       inTurn(() => notifications.nameChannel(i18n.t('shell.channel', {lng}))),
     ),
+    followReminders(runtime, inTurn),
     watch(store, selectHasProfile, hasProfile => {
-      if (hasProfile) {
-        store.dispatch(remindedShows.initiate());
-      } else {
+      if (!hasProfile) {
         inTurn(() => notifications.clear());
-      }
-    }),
-    watch(store, selectSchedule, schedule => {
-      if (schedule) {
-        inTurn(() =>
-          scheduleReminders({
-            notifications,
-            shows: schedule.shows,
-            serverNow: connection.serverNow(),
-            t: i18n.getFixedT(schedule.locale),
-          }),
-        );
       }
     }),
     watch(store, selectToken, () => {

@@ -59,3 +59,14 @@ test("the Settings link opens the app's own page, whatever a button passes it", 
   await permissions.openSettings({nativeEvent: {}});
   expect(system.openSettings).toHaveBeenCalledWith('application');
 });
+
+test('only Android can block exact alarms, which have a page of their own in Settings', async () => {
+  expect(await permissions.check('alarms')).toBe(
+    Platform.select({ios: 'granted', android: 'blocked'}),
+  );
+  await permissions.openSettings('alarms');
+  expect(system.openSettings).toHaveBeenCalledWith('alarms');
+
+  system.canScheduleExactAlarms.mockResolvedValueOnce(true);
+  expect(await permissions.check('alarms')).toBe('granted');
+});

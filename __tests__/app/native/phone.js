@@ -61,6 +61,7 @@ export const native = Object.assign(NativeModules, {
       keychain.delete(service),
   },
   RNPermissions: {
+    canScheduleExactAlarms: resolving(false),
     check: resolving('denied'),
     checkNotifications: resolving({status: 'denied', settings: {}}),
     openSettings: resolving(),

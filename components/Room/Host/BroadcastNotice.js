@@ -16,7 +16,7 @@ const BroadcastNotice = ({allowed, video}) => {
         icon="videocam-off"
         message={t('room.camera.refused')}
         action={{
-          label: t('selling.openSettings'),
+          label: t('kit.openSettings'),
           onPress: () => permissions.openSettings(),
         }}
       />

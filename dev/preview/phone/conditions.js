@@ -1,4 +1,10 @@
-export const PERMISSIONS = ['camera', 'microphone', 'gallery', 'notifications'];
+export const PERMISSIONS = [
+  'camera',
+  'microphone',
+  'gallery',
+  'notifications',
+  'alarms',
+];
 
 /** What a phone's owner or surroundings decide. The preview's controls and the tests change these. */
 export const USUAL_CONDITIONS = {

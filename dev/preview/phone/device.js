@@ -43,7 +43,7 @@ export const createDevice = ({
   ...initial
 }) => {
   const conditions = createConditions(initial);
-  const notifications = createNotifications(alertLink);
+  const notifications = createNotifications(alertLink, conditions);
   const video = createFakeVideo();
   const linkListeners = new Set();
   const record = {

@@ -4,7 +4,7 @@ const element = (tag, textContent) =>
   Object.assign(document.createElement(tag), {textContent, dir: 'auto'});
 
 /** Notifications as banners to tap. Like a phone's, each stays in the `tray` after its banner has gone. */
-export const createNotifications = launchLink => {
+export const createNotifications = (launchLink, conditions) => {
   const listeners = new Set();
   const tray = new Map();
   const scheduled = new Map();
@@ -44,7 +44,8 @@ export const createNotifications = launchLink => {
       display,
       nameChannel: async () => {},
       schedule: async (alert, atMs) => {
-        scheduled.set(alert.id, {...alert, atMs});
+        const exact = conditions.get('alarms') === 'granted';
+        scheduled.set(alert.id, {...alert, atMs, exact});
       },
       scheduledIds: async () => [...scheduled.keys()],
       cancel: async id => {
