@@ -1,5 +1,6 @@
 import {renderHook, waitFor} from '@testing-library/react-native';
 import {
+  AppState,
   DeviceEventEmitter,
   Dimensions,
   I18nManager,
@@ -15,6 +16,7 @@ import {network} from '../../../service/native/network';
 import {video} from '../../../service/native/video';
 
 describe('network', () => {
+  const [, changeAppState] = AppState.addEventListener.mock.lastCall;
   const change = (type, isConnected) =>
     DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
       type,
@@ -34,6 +36,15 @@ describe('network', () => {
     change('cellular', true);
     expect(listener).toHaveBeenLastCalledWith(false);
     expect(fetch).not.toHaveBeenCalled();
+  });
+
+  test('a network that came back unannounced in the background is found on return', async () => {
+    const listener = jest.fn();
+    const stop = network.subscribe(listener);
+    change('none', false);
+    changeAppState('active');
+    await waitFor(() => expect(listener).toHaveBeenLastCalledWith(true));
+    stop();
   });
 });
 
