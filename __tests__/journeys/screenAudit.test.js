@@ -44,6 +44,9 @@ const findFaults = (elements, untranslated) => {
         (isControl || ownText) &&
         (left < -1 || right > innerWidth + 1) &&
         !scrollsSideways(element.parentElement),
+      // A browser draws it, and a phone does not. Only a View is laid out as flex.
+      'is text outside <Text>':
+        ownText && getComputedStyle(element).display === 'flex',
     })
       .filter(([, isSo]) => isSo)
       .map(
@@ -62,7 +65,7 @@ test('the audit finds a planted fault of each kind', async context => {
     .evaluate(button =>
       button.insertAdjacentHTML(
         'afterend',
-        '<input style="position: fixed; right: -9px; height: 20px"><p>room.lost</p>',
+        '<input style="position: fixed; right: -9px; height: 20px"><p style="display: flex">room.lost</p>',
       ),
     );
   const faults = await phone
@@ -70,7 +73,7 @@ test('the audit finds a planted fault of each kind', async context => {
     .evaluateAll(findFaults, UNTRANSLATED);
   assert.match(
     faults.join(),
-    /no label.*is only.*off the side.*not translated/,
+    /no label.*is only.*off the side.*not translated.*outside <Text>/,
   );
 });
 
