@@ -6,13 +6,14 @@ import {
   within,
 } from '@testing-library/react-native';
 import i18next from 'i18next';
-import {useState} from 'react';
+import {createRef, useState} from 'react';
 import {initReactI18next} from 'react-i18next';
 import {Modal, Platform} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import ActionSheet from '../../components/Kit/ActionSheet';
 import Button from '../../components/Kit/Button';
 import CrashGuard from '../../components/Kit/CrashGuard';
+import Input from '../../components/Kit/Input';
 import KitProvider from '../../components/Kit/KitProvider';
 import PhotoViewer from '../../components/Kit/PhotoViewer';
 import Sheet from '../../components/Kit/Sheet';
@@ -130,6 +131,27 @@ test('on iOS an action waits until its sheet has left the screen', () => {
   fireEvent(modals()[0], 'dismiss');
   expect(share).toHaveBeenCalledTimes(1);
   gone.mockRestore();
+});
+
+test("on Android a sheet's field takes the focus only once the sheet can have a keyboard", async () => {
+  const input = createRef();
+  render(
+    <Sheet visible title="Your bid" onClose={jest.fn()}>
+      <Input ref={input} autoFocus label="Amount" />
+    </Sheet>,
+    {wrapper},
+  );
+  expect(screen.getByLabelText('Amount')).toHaveProp(
+    'autoFocus',
+    Platform.OS === 'ios',
+  );
+  await waitFor(
+    () =>
+      expect(input.current.focus).toHaveBeenCalledTimes(
+        Platform.select({ios: 0, android: 1}),
+      ),
+    {timeout: 20000},
+  );
 });
 
 test('a screen that fails to draw offers Retry, which draws it again', () => {

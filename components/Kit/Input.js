@@ -1,14 +1,17 @@
-import {useState} from 'react';
+import {useImperativeHandle, useRef, useState} from 'react';
 import {useTheme} from 'styled-components/native';
 import {Entry, InputBox} from '../../assets/css/Kit/Field.styles';
 import {directionOf} from '../../utils/script';
+import useAutoFocus from './useAutoFocus';
 
 const Input = ({
+  ref,
   label,
   invalid,
   leading,
   trailing,
   ltr,
+  autoFocus,
   onFocus,
   onBlur,
   style,
@@ -16,11 +19,16 @@ const Input = ({
 }) => {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current, []);
+  const focusesAtOnce = useAutoFocus(input, autoFocus);
   const direction = ltr ? 'ltr' : directionOf(props.value, theme.direction);
   return (
     <InputBox $invalid={invalid} $focused={focused} style={style}>
       {leading}
       <Entry
+        ref={input}
+        autoFocus={focusesAtOnce}
         aria-label={label}
         aria-invalid={Boolean(invalid)}
         dir={direction}

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useLeaveOverlay} from '../../../context/OverlayContext';
 import {selectFeed} from '../../../store/room/selectors';
 import Avatar from '../../Kit/Avatar';
 import Button from '../../Kit/Button';
@@ -13,6 +14,7 @@ import useRoom from '../useRoom';
 
 const FeedRow = memo(({bid, currency, onChoose}) => {
   const {t} = useTranslation();
+  const leave = useLeaveOverlay();
   const person = {id: bid.bidderId, displayName: bid.bidderName};
   const purchases = t('room.feed.purchases', {count: bid.purchases});
   return (
@@ -25,7 +27,7 @@ const FeedRow = memo(({bid, currency, onChoose}) => {
       trailing={
         <Price maxScale={1.2} amount={bid.amount} currency={currency} />
       }
-      onPress={() => onChoose({person})}
+      onPress={() => leave(() => onChoose({person}))}
     />
   );
 });
