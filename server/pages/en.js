@@ -34,11 +34,11 @@ export const en = {
     sections: [
       [
         'What we store',
-        'The e-mail address or phone number that you sign in with. Your profile: name, phone number, optional contact e-mail, language, currency and alert choices. Your shows, items and photos; bids, secret maximums, budgets, wins and offers; chat messages, ratings and reports; follows, reminders, starred lots, blocks and muted words. Reports about you, with a copy of what was reported, and what hosts and operators did about you. Which show you are watching, while you watch it. A token for each device that receives alerts, and the alerts that are waiting for it.',
+        'The e-mail address or phone number that you sign in with. Your profile: name, phone number, optional contact e-mail, language, currency and alert choices.\n\nYour shows, items and photos; bids, secret maximums, budgets, wins and offers; chat messages, ratings and reports; follows, reminders, starred lots, blocks and muted words.\n\nReports about you, with a copy of what was reported, and what sellers and operators did about you. Which show you are watching, while you watch it. A token for each device that receives alerts, and the alerts that are waiting for it.',
       ],
       [
         'What other users see',
-        'Your name, your shows and their photos, your chat messages, the ratings you give and receive, how many people follow you, and that you lead a lot, have won it or have had your bids on it voided. A seller also sees your bids in their show and how many purchases you have completed. An operator sees the reports that you make and those about you. Anyone with the link to a show can see its cover, title, time and seller. Location and other metadata are removed from photos.',
+        'Your name, your shows and their photos, your chat messages, the ratings you give and receive, how many people follow you, and that you lead a lot, have won it or have had your bids on it voided.\n\nA seller also sees your bids in their show and how many purchases you have completed. An operator sees the reports that you make and those about you. Anyone with the link to a show can see its cover, title, time and seller. Location and other metadata are removed from photos.',
       ],
       [
         'Who sees your phone number',
@@ -58,7 +58,7 @@ export const en = {
   deletion: {
     title: 'Delete your account',
     effects:
-      'Deleting your account, in Settings or on this site, erases your name, phone numbers, e-mail addresses, devices, follows, reminders, starred lots, blocks, muted words, drafts, secret maximums, budgets, chat messages, rating comments and every photo that no sale needs. Your bids on open lots are voided, your live show ends and your future shows are cancelled. Past shows, bids, wins, rating stars, the reports by and about you and what operators did about them stay, under “Deleted user”. If the account is suspended, a keyed hash of what you sign in with is kept with the reason, so that the suspension holds. If a report about it is open, that hash is kept until an operator decides. This cannot be undone.',
+      'Deleting your account, in Settings or on this site, erases your name, phone numbers, e-mail addresses, devices, follows, reminders, starred lots, blocks, muted words, drafts, secret maximums, budgets, chat messages, rating comments and every photo that no sale needs.\n\nYour bids on open lots are voided, your live show ends and your future shows are cancelled.\n\nPast shows, bids, wins, rating stars, the reports by and about you and what operators did about them stay, under “Deleted user”. If the account is suspended, a keyed hash of what you sign in with is kept with the reason, so that the suspension holds. If a report about it is open, that hash is kept until an operator decides.\n\nThis cannot be undone.',
     identifier: 'The e-mail address or phone number that you sign in with',
     send: 'Send me a code',
     sent: 'We sent a code to',
