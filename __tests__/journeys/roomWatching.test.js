@@ -56,7 +56,7 @@ test('a buyer who stars a lot is called for it, and the host sees them waiting',
   await close(0);
   await open(1);
   await buyer.tapAlert(/Watch 2/);
-  await expect(buyer.text('Lot 2 · Watch 2')).toBeVisible();
+  await expect(buyer.button(/^Lot 2 Watch 2 Current price/)).toBeVisible();
 });
 
 test('chat keeps a refused draft, and hides someone who is blocked', async () => {

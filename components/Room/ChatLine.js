@@ -14,7 +14,7 @@ const ChatLine = ({message, fromSeller, onChoose}) => {
         <Label
           variant="caption"
           weight="semibold"
-          tone={fromSeller ? 'star' : 'text'}
+          tone={fromSeller ? 'star' : 'brand'}
           maxScale={1.5}
           numberOfLines={1}>
           {fromSeller

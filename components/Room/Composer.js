@@ -47,7 +47,7 @@ const Composer = ({showId, chatShown, onShowChat}) => {
       trailing={
         draft === '' ? (
           <IconButton
-            icon={chatShown ? 'chevron-down' : 'chatbubbles-outline'}
+            icon={chatShown ? 'eye-off-outline' : 'chatbubbles-outline'}
             size={20}
             tone="white"
             label={t(chatShown ? 'room.chat.hide' : 'room.chat.show')}

@@ -14,7 +14,7 @@ const FLAG_MS = 2000;
 const spell = seconds =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
-const Face = memo(({text, fill = 'card', worded}) => (
+const Face = memo(({text, fill = 'haze', worded}) => (
   <Clock role="timer" $fill={fill}>
     <Text
       variant={worded ? 'label' : 'title'}
@@ -49,7 +49,7 @@ const Ticking = ({closesAt}) => {
       <Face
         worded={seconds === 0}
         text={seconds === 0 ? t('room.clock.closing') : spell(seconds)}
-        fill={seconds <= URGENT_SECONDS ? 'live' : 'card'}
+        fill={seconds <= URGENT_SECONDS ? 'live' : 'haze'}
       />
       {extended && <Extended />}
     </View>

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {Summary} from '../../assets/css/Room/Lot.styles';
-import Photo from '../Kit/Photo';
+import NumberedPhoto from '../Kit/NumberedPhoto';
 import Stack from '../Kit/Stack';
 import Text from '../Kit/Text';
 
 /** A lot's photo, number and title, over its figure. */
 const LotHeading = ({
   item,
-  caption = 'room.lot.heading',
+  caption = item.title,
   onPress,
   trailing,
   children,
@@ -16,10 +16,14 @@ const LotHeading = ({
   return (
     <Stack row gap={2}>
       <Summary accessibilityHint={t('room.lot.details')} onPress={onPress}>
-        <Photo url={item.photoUrls[0]} size={56} />
+        <NumberedPhoto
+          url={item.photoUrls[0]}
+          number={item.position}
+          size={56}
+        />
         <Stack grow gap={0}>
           <Text variant="label" numberOfLines={1} maxScale={1.3}>
-            {t(caption, {number: item.position, title: item.title})}
+            {caption}
           </Text>
           {children}
         </Stack>

@@ -12,7 +12,7 @@ const Outcome = ({show, lot}) => {
   const name = useLeaderName();
   const sold = lot.status === 'sold';
   return (
-    <Strip $fill="card">
+    <Strip $fill="haze">
       <Icon
         name={sold ? 'hammer' : 'remove-circle-outline'}
         size={17}

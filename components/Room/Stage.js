@@ -5,10 +5,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {ChatSpace} from '../../assets/css/Room/Chat.styles';
 import {
+  Apron,
   Backdrop,
   Band,
   Cover,
   Dock,
+  DockGround,
   Floor,
   Front,
   Hall,
@@ -88,6 +90,7 @@ const Stage = ({
               />
             </Showcase>
           )}
+          {pictured && <Apron />}
           {focused && <OfflineBanner edge />}
           <Floor>
             {banners}
@@ -110,7 +113,9 @@ const Stage = ({
             </Wings>
           </Floor>
         </Middle>
-        <Dock $bottom={bottom}>{children}</Dock>
+        <DockGround $filled={pictured}>
+          <Dock $bottom={bottom}>{children}</Dock>
+        </DockGround>
       </Front>
       <Celebration />
     </Hall>

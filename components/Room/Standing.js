@@ -43,7 +43,7 @@ const Standing = ({position}) => {
   const aside = {variant: 'caption', tone, maxScale: 1};
 
   return (
-    <Strip $fill={fill ?? 'card'}>
+    <Strip $fill={fill ?? 'haze'}>
       <Icon name={icon} size={17} tone={tone} />
       <StripText>
         {position === 'watching' ? (

@@ -7,7 +7,10 @@ import LotHeading from './LotHeading';
 const UpNext = ({show, item, ...props}) => {
   const {t} = useTranslation();
   return (
-    <LotHeading item={item} caption="room.lot.next" {...props}>
+    <LotHeading
+      item={item}
+      caption={t('room.lot.next', {title: item.title})}
+      {...props}>
       <Stack row wrap gap={1}>
         <Text variant="caption" tone="muted" maxScale={1.2}>
           {t('room.lot.startsAt')}

@@ -11,8 +11,11 @@ export const WALKS = [
   {
     as: 'buyer',
     link: ({live}) => links.room(live.id),
-    async walk({phone, scene, visit}) {
-      await phone.role('timer').waitFor();
+    async walk({phone, scene, visit, named}) {
+      await phone
+        .role('button', named('room.bid.quick'), {disabled: false})
+        .first()
+        .waitFor();
       await scene('room');
       await visit('room.bid.custom', 'custom-bid');
       await visit('room.rail.lots', 'room-lots');

@@ -38,8 +38,11 @@ export const Unread = styled.View`
 `;
 
 export const Draft = styled(Input).attrs(({theme}) => ({
-  placeholderTextColor: theme.colors.text,
+  placeholderTextColor: theme.colors.muted,
+  maxScale: 1.4,
 }))`
+  padding-start: ${space(4)};
+  padding-end: ${space(1)};
   border-radius: ${radius('xl')};
   background-color: ${smoke};
 `;

@@ -1,6 +1,7 @@
 import {opacify} from 'polished';
 import {Animated} from 'react-native';
 import styled, {css} from 'styled-components/native';
+import Fade from '../../../components/Kit/Fade';
 import Touchable from '../../../components/Kit/Touchable';
 import {
   centered,
@@ -54,6 +55,7 @@ export const Band = styled.View`
 
 export const BandTitle = styled(Touchable)`
   flex: 1;
+  margin-end: ${space(0.5)};
   flex-direction: row;
   align-items: center;
   gap: ${space(2)};
@@ -78,8 +80,14 @@ export const Showcase = styled.View`
   max-height: 100%;
 `;
 
+// Fills what the photo leaves of the stage, so that the photo ends in no hard line.
+export const Apron = styled(Fade).attrs({tone: 'sunken'})`
+  ${covering}
+  top: ${({theme}) => theme.width}px;
+  min-height: ${target};
+`;
+
 export const Floor = styled(Layer)`
-  ${column}
   flex: 1;
   gap: ${space(2)};
   padding: ${space(2)} ${space(3)};
@@ -129,6 +137,10 @@ export const Signal = styled.View`
   align-self: center;
   gap: ${space(2)};
   padding: ${space(1.5)} ${space(3)};
+`;
+
+export const DockGround = styled.View`
+  background-color: ${({$filled}) => ($filled ? color('sunken') : 'transparent')};
 `;
 
 export const Dock = styled.View`

@@ -54,6 +54,12 @@ export const Paddle = styled(Touchable)`
   background-color: ${({theme, $main}) => ($main ? theme.colors.brand : theme.tint('brand'))};
 `;
 
+export const StepTag = styled.View`
+  padding: 0 ${space(1.5)};
+  border-radius: ${radius('sm')};
+  background-color: ${({theme}) => theme.tint('onFill')};
+`;
+
 export const OpeningHint = styled.View`
   ${centered}
   flex: 1;

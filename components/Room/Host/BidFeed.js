@@ -24,9 +24,7 @@ const FeedRow = memo(({bid, currency, onChoose}) => {
       subtitle={
         bid.automatic ? t('room.feed.automatic', {purchases}) : purchases
       }
-      trailing={
-        <Price maxScale={1.2} amount={bid.amount} currency={currency} />
-      }
+      aside={<Price maxScale={1.2} amount={bid.amount} currency={currency} />}
       onPress={() => leave(() => onChoose({person}))}
     />
   );
@@ -42,7 +40,7 @@ const MutedPeople = ({showId}) => {
       tone="warning"
       title={person.displayName}
       subtitle={t('room.moderate.isMuted')}
-      trailing={
+      aside={
         <Button
           small
           variant="secondary"

@@ -40,7 +40,7 @@ const HostBand = ({show}) => {
   return (
     <>
       <IconButton
-        icon="chevron-back"
+        icon="arrow-back"
         tone="white"
         label={t('room.leave')}
         onPress={() => navigation.goBack()}

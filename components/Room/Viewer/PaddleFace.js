@@ -1,21 +1,18 @@
 import {groupDigits} from '@dallal/rules/money';
 import {memo} from 'react';
 import {Label} from '../../../assets/css/Kit/Controls.styles';
+import {StepTag} from '../../../assets/css/Room/Lot.styles';
 import Text from '../../Kit/Text';
 
 const LONG_AMOUNT = 8;
 
-const PaddleFace = ({main, step, amount, action}) => (
-  <>
-    <Text
-      ltr
-      variant="label"
-      weight="bold"
-      tone={main ? 'onFill' : 'brand'}
-      maxScale={1.15}>
-      {step}
-    </Text>
-    {main ? (
+const Step = props => (
+  <Text ltr variant="label" weight="bold" maxScale={1.15} {...props} />
+);
+
+const PaddleFace = ({main, step, amount, action}) =>
+  main ? (
+    <>
       <Label
         variant={amount?.length > LONG_AMOUNT ? 'label' : 'heading'}
         weight="bold"
@@ -24,12 +21,17 @@ const PaddleFace = ({main, step, amount, action}) => (
         maxScale={1.1}>
         {action}
       </Label>
-    ) : (
+      <StepTag>
+        <Step tone="onFill">{step}</Step>
+      </StepTag>
+    </>
+  ) : (
+    <>
+      <Step tone="brand">{step}</Step>
       <Text ltr variant="caption" weight="medium" maxScale={1.15}>
         {amount && groupDigits(amount)}
       </Text>
-    )}
-  </>
-);
+    </>
+  );
 
 export default memo(PaddleFace);

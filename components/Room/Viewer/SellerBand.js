@@ -14,11 +14,9 @@ import Stack from '../../Kit/Stack';
 import Text from '../../Kit/Text';
 import Audience from '../Audience';
 
-const NARROW = 360;
-
 const SellerBand = ({show}) => {
   const {t} = useTranslation();
-  const {width, textScale} = useTheme();
+  const {isNarrow} = useTheme();
   const navigation = useNavigation();
   const format = useFormat();
   const report = useReport();
@@ -39,7 +37,7 @@ const SellerBand = ({show}) => {
         onPress={() =>
           navigation.navigate('SellerProfile', {sellerId: seller.id})
         }>
-        {width / textScale >= NARROW && <Avatar person={seller} />}
+        {!isNarrow && <Avatar person={seller} />}
         <Stack grow gap={0}>
           <Text weight="semibold" tone="white" numberOfLines={1} maxScale={1.3}>
             {format.name(seller)}
@@ -50,6 +48,7 @@ const SellerBand = ({show}) => {
       <FollowButton
         variant="secondary"
         small
+        iconOnly={isNarrow}
         seller={seller}
         following={show.following}
       />
