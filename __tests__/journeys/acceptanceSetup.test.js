@@ -42,7 +42,7 @@ test('Show setup', async () => {
   await addItem(phone, {Title: 'Chronograph', 'Start price': '80'});
   await phone.button('Schedule').click();
   await phone.button('Confirm time').click();
-  await expect(phone.role('heading', 'Coming up')).toBeVisible();
+  await expect(phone.role('heading', 'Upcoming')).toBeVisible();
 
   const other = await app.phone({user: buyer});
   await other.tab('Upcoming').click();
@@ -94,7 +94,7 @@ test('Rating', async () => {
 
   await host.button('Back').click();
   await host.tab('Account').click();
-  await host.button(/My seller page/).click();
+  await host.button(/My seller profile/).click();
   await expect(host.text('4.0')).toBeVisible();
 });
 

@@ -49,7 +49,7 @@ test('"Save and add another" keeps the start price and timer, and reads amounts 
     ['12,5', '12.500'],
   ];
   await phone.button('أضف قطعة').click();
-  await phone.field('الحد الأدنى للبيع').fill('٢٠');
+  await phone.field('حد البيع').fill('٢٠');
   await phone.field('المدة بالثواني').fill('٤٥');
 
   for (const [index, [typed]] of lots.entries()) {
@@ -63,7 +63,7 @@ test('"Save and add another" keeps the start price and timer, and reads amounts 
     await expect(phone.field('العنوان')).toHaveValue('');
   }
 
-  await phone.button('انتهيت').click();
+  await phone.button('تم').click();
   await expect(phone.tab('القطع (6)')).toBeVisible();
   assert.deepEqual(
     (await stored()).map(lot => [
@@ -236,7 +236,7 @@ test('items are reordered, copied and deleted, and show how many buyers wait', a
 
   await phone.button('Schedule').click();
   await phone.button('Confirm time').click();
-  await expect(phone.role('heading', 'Coming up')).toBeVisible();
+  await expect(phone.role('heading', 'Upcoming')).toBeVisible();
   await (await app.person('Noor')).put(`/items/${show.items[0].id}/call`);
   await phone.text(show.title).click();
   await expect(phone.text('1 buyer waiting')).toBeVisible();

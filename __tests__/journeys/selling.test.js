@@ -108,7 +108,7 @@ test('1 March at 23:30, picked in Arabic in Kuwait, is 2 March at 00:30 in Dubai
   const seller = await app.person('فيصل', {locale: 'ar'});
   const show = await draftShow(seller, {title: 'مزاد مارس'});
   const phone = await sellerPhone(app, seller, {open: show, language: 'ar'});
-  await phone.button('حدّد موعدًا').click();
+  await phone.button('تحديد موعد').click();
 
   const firstOfMarch = phone.role('radio', / 1 مارس/, {disabled: false});
   await expect(phone.button('الشهر التالي')).toBeVisible();
@@ -189,7 +189,7 @@ test('My Shows groups by status, and shares, cancels, copies and deletes', async
     await phone.button(action).click();
   };
   const groups = phone.role('heading', /^(?!My Shows)/);
-  await expect(groups).toHaveText(['Live now', 'Coming up', 'Drafts']);
+  await expect(groups).toHaveText(['Live now', 'Upcoming', 'Drafts']);
 
   await phone.button('Options for Tonight').click();
   await expect(phone.button('Resume show')).toBeVisible();

@@ -56,7 +56,7 @@ const Totals = ({showId, totals}) => {
           <Figure key={name} accessible>
             <Text variant="heading">{String(count)}</Text>
             <Text variant="caption" tone="muted" align="center">
-              {t(`selling.totals.${name}`)}
+              {t(`selling.totals.${name}`, {count})}
             </Text>
           </Figure>
         ))}
