@@ -1,20 +1,16 @@
-import {reportForm} from '@dallal/rules/forms';
-import {LIMITS} from '@dallal/rules/limits';
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Reason} from '../../assets/css/ReportSheet.styles';
 import {REPORT_REASONS} from '../../constants/reportReasons';
 import useToast from '../../hooks/useToast';
 import {useSendReportMutation} from '../../store/api/moderation';
-import useConfirmDiscard from '../../hooks/useConfirmDiscard';
 import Button from '../Kit/Button';
 import Icon from '../Kit/Icon';
 import Sheet from '../Kit/Sheet';
 import Stack from '../Kit/Stack';
 import Text from '../Kit/Text';
 import TextField from '../Kit/TextField';
+import useReasonForm from './useReasonForm';
 
 const OTHER = {key: 'other', icon: 'create-outline'};
 
@@ -23,15 +19,6 @@ const ReportSheet = ({target, onClose}) => {
   const toast = useToast();
   const [chosen, setChosen] = useState(null);
   const [sendReport, {isLoading}] = useSendReportMutation();
-  const confirmDiscard = useConfirmDiscard();
-  const {
-    control,
-    handleSubmit,
-    formState: {isDirty},
-  } = useForm({
-    resolver: zodResolver(reportForm),
-    defaultValues: {...target, reason: ''},
-  });
   const reasons = REPORT_REASONS.filter(({fits}) =>
     fits.includes(target.targetType),
   );
@@ -39,8 +26,8 @@ const ReportSheet = ({target, onClose}) => {
   // The list folds away while the user writes, to leave room for the keyboard.
   const isWriting = chosen === OTHER;
 
-  const send = async report => {
-    const {error} = await sendReport(report);
+  const send = async reason => {
+    const {error} = await sendReport({...target, reason});
     if (error) {
       toast.refusal(error);
     } else {
@@ -48,22 +35,19 @@ const ReportSheet = ({target, onClose}) => {
       toast.success(t('shell.report.thanks'));
     }
   };
+  const {field, submit, close} = useReasonForm(send, onClose);
 
   return (
     <Sheet
       visible
       title={t(`shell.report.title.${target.targetType}`)}
-      onClose={() => confirmDiscard(isDirty, onClose)}
+      onClose={close}
       footer={
         <Button
           label={t('shell.report.send')}
           disabled={!chosen}
           loading={isLoading}
-          onPress={
-            isWriting
-              ? handleSubmit(send)
-              : () => send({...target, reason: chosen.key})
-          }
+          onPress={isWriting ? submit : () => send(chosen.key)}
         />
       }>
       <Text tone="muted">{t('shell.report.intro')}</Text>
@@ -89,14 +73,7 @@ const ReportSheet = ({target, onClose}) => {
         })}
       </Stack>
       {isWriting && (
-        <TextField
-          autoFocus
-          multiline
-          control={control}
-          name="reason"
-          label={t('shell.report.details')}
-          limit={LIMITS.reason}
-        />
+        <TextField autoFocus label={t('shell.report.details')} {...field} />
       )}
     </Sheet>
   );
