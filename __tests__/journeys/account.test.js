@@ -158,7 +158,7 @@ test('a failed save keeps what was typed, and a failed switch moves back', async
   await expect(phone.text('Noor Al-Otaibi')).toBeVisible();
 });
 
-test("the phone's own reminder follows the show's time and the switch", async () => {
+test("the phone's own reminder follows the show's time and the switch, and says when it cannot sound", async () => {
   const {seller, show} = await upcomingShow();
   const user = await app.person('Noor');
   await user.put(`/shows/${show.id}/reminder`);
@@ -171,6 +171,12 @@ test("the phone's own reminder follows the show's time and the switch", async ()
 
   const moved = await schedule(seller, show, 3);
   await expect.poll(minutesOff(moved)).toEqual([0]);
+
+  await phone.set({notifications: 'blocked'});
+  await phone.button('Reminders').click();
+  await expect(phone.text(/^Notifications are off/)).toBeVisible();
+  await phone.set({notifications: 'granted'});
+  await phone.button('Back').click();
 
   await openSettings(phone);
   await phone.role('switch', /Show reminders/).click();

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import useLobby from '../../hooks/useLobby';
 import {useReminderPagesInfiniteQuery} from '../../store/api/browse';
+import AlertsBanner from '../Kit/AlertsBanner';
 import PagedList from '../Kit/PagedList';
 import Screen from '../Kit/Screen';
 import ReminderRow from './ReminderRow';
@@ -12,6 +13,7 @@ const Reminders = ({navigation}) => {
 
   return (
     <Screen title={t('browse.reminders.title')}>
+      {query.data?.pages[0].rows.length > 0 && <AlertsBanner />}
       <PagedList
         query={query}
         renderItem={({item}) => <ReminderRow show={item} />}

@@ -1,12 +1,9 @@
 import {REMINDER_MINUTES} from '@dallal/rules/shows';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../context/ServicesContext';
-import useAlertPermission from '../../hooks/useAlertPermission';
 import useMe from '../../hooks/useMe';
-import Banner from '../Kit/Banner';
+import AlertsBanner from '../Kit/AlertsBanner';
 import SwitchRow from '../Kit/SwitchRow';
 import RowGroup from './RowGroup';
-import useIsGranted from './useIsGranted';
 import useSavePreference from './useSavePreference';
 
 const KINDS = {
@@ -19,36 +16,11 @@ const KINDS = {
 const AlertSettings = () => {
   const {t} = useTranslation();
   const {alerts} = useMe();
-  const {permissions} = useServices();
-  const ensureAlerts = useAlertPermission();
   const save = useSavePreference();
-  const [allowed, checkAllowed] = useIsGranted('notifications');
-  const [punctual] = useIsGranted('alarms');
 
   return (
     <RowGroup title={t('me.alerts.title')}>
-      {!allowed && (
-        <Banner
-          edge
-          icon="notifications-off"
-          message={t('me.alerts.off')}
-          action={{
-            label: t('me.alerts.allow'),
-            onPress: () => ensureAlerts().then(checkAllowed),
-          }}
-        />
-      )}
-      {allowed && alerts.reminders && !punctual && (
-        <Banner
-          edge
-          icon="alarm"
-          message={t('me.alerts.late')}
-          action={{
-            label: t('me.alerts.allow'),
-            onPress: () => permissions.openSettings('alarms'),
-          }}
-        />
-      )}
+      <AlertsBanner />
       {Object.entries(KINDS).map(([kind, look]) => (
         <SwitchRow
           key={kind}

@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 import {AppState} from 'react-native';
-import {useServices} from '../../context/ServicesContext';
+import {useServices} from '../context/ServicesContext';
 
 /**
  * Whether a permission is granted, true until the phone has said, and the way to
