@@ -143,6 +143,25 @@ test('a secret maximum bids only as far as it must, and says when it is beaten',
   await expect(phone.text('Outbid')).toBeVisible();
 });
 
+test('a buyer who gets the lead back from a deleted account is told why, and hears of the win after leaving', async () => {
+  const {noor, rival, close, phoneOf} = await stageRoom(app, {timerSec: null});
+  const phone = await phoneOf(noor, {notifications: 'refused'});
+  await phone.paddle.click();
+  await expect(phone.text("You're winning")).toBeVisible();
+  await rival.bid(200);
+  await rival.delete('/me');
+  await expect(phone.text(/^A bidder's account was closed/)).toBeVisible();
+
+  await phone.set({notifications: 'granted'});
+  await Promise.all([
+    phone.page.waitForResponse('**/devices'),
+    phone.button('Leave room').click(),
+  ]);
+  await close(0);
+  await phone.tapAlert(/^You won/);
+  await expect(phone.role('article', 'Watch 1')).toContainText('100.000');
+});
+
 test('a budget shows what is won and left, and a tap past it asks first', async () => {
   const {noor, open, close, phoneOf, noorsBids} = await stageRoom(app, {
     timerSec: null,

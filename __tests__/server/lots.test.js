@@ -34,6 +34,7 @@ test('a bid that meets the reserve wins when the host closes', async () => {
     status: 'sold',
     winnerId: amal.id,
     winnerName: 'Amal',
+    winnerDeleted: false,
     finalPrice: '500.000',
     reserve: 'met',
   });
@@ -203,6 +204,7 @@ test('voiding lets the lead fall back, leaves ten seconds, is seen by the room a
     itemId,
     userId: badr.id,
     displayName: 'Badr',
+    accountClosed: false,
     unwoundBidIds: [],
   });
   assert.ok(
@@ -227,7 +229,8 @@ test('deleting an account voids its bids on the open lot', async () => {
   await badr.bid(200);
   await badr.delete('/me');
   await assertLead(amal, '100.000');
-  assert.equal((await amal.hear('bid:voided')).displayName, 'Deleted user');
+  const {displayName, accountClosed} = await amal.hear('bid:voided');
+  assert.deepEqual([displayName, accountClosed], ['Deleted user', true]);
 });
 
 test('a suspended user neither bids nor wins, even before the auction is told', async () => {

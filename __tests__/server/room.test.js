@@ -250,16 +250,17 @@ test('deleting an account takes its chat and its name out of the room', async ()
   await host.does('lot:close', {itemId});
   await amal.say('Call me');
   const {id} = await hearText(badr, 'Call me');
+  await host.does('user:mute', {showId: show.id, userId: amal.id});
   await amal.delete('/me');
   assert.deepEqual((await badr.hear('chat:removed')).messageIds, [id]);
   assert.deepEqual(
     await server.db.row('SELECT text FROM chat_messages WHERE id = $1', [id]),
     {text: ''},
   );
-  assert.doesNotMatch(
-    JSON.stringify((await enter(server, badr, show)).snapshot),
-    /Amal|Call me/,
-  );
+  const {snapshot} = await enter(server, host, show);
+  assert.doesNotMatch(JSON.stringify(snapshot), /Amal|Call me/);
+  assert.deepEqual(snapshot.mutedPeople, []);
+  assert.equal(snapshot.results[0].winnerDeleted, true);
 });
 
 test('only the seller gets credentials to publish, and only while live', async () => {

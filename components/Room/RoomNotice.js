@@ -22,6 +22,7 @@ const RoomNotice = ({show}) => {
     voided: ({own, name}) => ({
       message: t(own ? 'room.notice.voidedOwn' : 'room.notice.voided', {name}),
     }),
+    accountClosed: () => ({message: t('room.notice.accountClosed')}),
     won: ({itemId}) => ({
       ...win,
       message: t('room.notice.won', {

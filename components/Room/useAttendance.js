@@ -3,8 +3,8 @@ import {useCallback, useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import {useServices} from '../../context/ServicesContext';
 import useMe from '../../hooks/useMe';
-import {attend} from '../../store/room/attend';
-import {focusChanged, roomEntered, roomLeft} from '../../store/room/slice';
+import {attend, leaveRoom} from '../../store/room/attend';
+import {focusChanged, roomEntered} from '../../store/room/slice';
 import useRoom from './useRoom';
 
 /**
@@ -30,7 +30,7 @@ const useAttendance = showId => {
       dispatch(focusChanged(focused));
     }
   }, [dispatch, focused, present]);
-  useEffect(() => () => dispatch(roomLeft(showId)), [dispatch, showId]);
+  useEffect(() => () => dispatch(leaveRoom(showId)), [dispatch, showId]);
 
   useEffect(() => {
     if (present) {

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import useFormat from '../../hooks/useFormat';
 import useMe from '../../hooks/useMe';
 import useRoom from './useRoom';
 
@@ -6,7 +7,10 @@ import useRoom from './useRoom';
 const useLeaderName = () => {
   const {t} = useTranslation();
   const me = useMe();
-  const name = useRoom(room => room.lot?.leaderName);
+  const name = useFormat().name({
+    displayName: useRoom(room => room.lot?.leaderName),
+    deleted: useRoom(room => room.lot?.leaderDeleted),
+  });
   const isOther = useRoom(room => room.lot?.leaderId !== me.id);
   return isOther && name === me.displayName ? t('room.namesake', {name}) : name;
 };

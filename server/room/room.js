@@ -1,4 +1,5 @@
 import {Gauge} from 'prom-client';
+import {PERSON_COLUMNS} from '../core/shapes.js';
 import {addChat} from './chat.js';
 import {createHints} from './hints.js';
 import {addMembership} from './membership.js';
@@ -13,8 +14,7 @@ export const addRoom = (core, {videoIssuer}) => {
   const rereadStage = showId => rooms.get(showId)?.rereadStage();
   const rereadChat = showId => rooms.get(showId)?.rereadChat();
   const rereadBlocks = userId => inEachRoom(room => room.rereadBlocks(userId));
-  const rename = ({id, displayName}) =>
-    inEachRoom(room => room.rename(id, displayName));
+  const rename = person => inEachRoom(room => room.rename(person));
 
   const hintStage = createHints(core, 'room:stage', rereadStage);
   const hintChat = createHints(core, 'room:chat', rereadChat);
@@ -80,7 +80,7 @@ export const addRoom = (core, {videoIssuer}) => {
     async eraseAuthor(userId) {
       await chat.eraseAuthor(userId);
       const user = await db.row(
-        'SELECT id, display_name FROM users WHERE id = $1',
+        `SELECT ${PERSON_COLUMNS} FROM users u WHERE id = $1`,
         [userId],
       );
       peers.tell('room:rename', user);

@@ -38,7 +38,7 @@ export const sendSnapshots = async (
     hostParts.set(host, {
       bids: stage.item ? await feed.snapshotFor(host, stage.item.id) : [],
       mutedPeople: await db.rows(
-        'SELECT id, display_name FROM users WHERE id = ANY($1) ORDER BY display_name',
+        'SELECT id, display_name FROM users WHERE id = ANY($1) AND deleted_at IS NULL ORDER BY display_name',
         [[...stage.mutedIds]],
       ),
     });

@@ -2,6 +2,8 @@ import {minimumBid} from '@dallal/rules/bidding';
 import {toDecimal, toMinor} from '@dallal/rules/money';
 import {Item, ITEM_COLUMNS} from '../core/items.js';
 import {createPacer} from '../core/pacer.js';
+import {personJson} from '../core/shapes.js';
+import {inGoodStanding} from '../core/standing.js';
 
 const STATE_EVERY_MS = 100;
 
@@ -17,8 +19,9 @@ const CHANGES = {
     )
     SELECT show.*, ${ITEM_COLUMNS}, i.version, i.closed_at,
       (SELECT display_name FROM users WHERE id = i.high_bidder_id) AS leader_name,
-      (SELECT display_name FROM users WHERE id = i.winner_id) AS winner_name,
+      (SELECT ${personJson('u')} FROM users u WHERE u.id = i.winner_id) AS winner,
       (SELECT json_agg(json_build_object('revision', v.revision, 'userId', u.id, 'displayName', u.display_name,
+                                         'accountClosed', NOT ${inGoodStanding('u')},
                                          'unwoundBidIds', v.unwound_bid_ids) ORDER BY v.revision)
        FROM voids v JOIN users u ON u.id = v.user_id
        WHERE v.show_id = $1 AND v.revision > $2 AND v.item_id = i.id) AS voids
@@ -26,13 +29,18 @@ const CHANGES = {
     ORDER BY i.version`,
 };
 
+const winnerFields = winner => ({
+  winnerName: winner?.displayName ?? null,
+  winnerDeleted: Boolean(winner?.deleted),
+});
+
 const resultFrom = row => ({
   showId: row.showId,
   itemId: row.id,
   title: row.title,
   status: row.status,
   winnerId: row.winnerId,
-  winnerName: row.winnerName,
+  ...winnerFields(row.winner),
   finalPrice: row.finalPrice,
   reserve: row.reserve,
   version: row.version,
@@ -194,10 +202,10 @@ export const createStage = (
       return true;
     },
 
-    rename(userId, displayName) {
+    rename(person) {
       for (const result of stage.results.values()) {
-        if (result.winnerId === userId) {
-          result.winnerName = displayName;
+        if (result.winnerId === person.id) {
+          Object.assign(result, winnerFields(person));
         }
       }
     },

@@ -1,5 +1,6 @@
+import {offerAlerts} from '../api/alerts';
 import {SERVER_EVENTS} from './events';
-import {heard, linkLost} from './slice';
+import {heard, linkLost, roomLeft} from './slice';
 
 const REJOIN_MS = 2000;
 // `offline` needs no timer, because the next `connect` joins.
@@ -36,3 +37,12 @@ export const attend =
       connection.request('show:leave', {showId});
     };
   };
+
+/** A bidder who leaves can hear of a win only by an alert, and a prompt now costs them no bid. */
+export const leaveRoom = showId => (dispatch, getState) => {
+  const {room} = getState();
+  dispatch(roomLeft(showId));
+  if (room.showId === showId && room.bidItemId) {
+    dispatch(offerAlerts());
+  }
+};

@@ -44,6 +44,7 @@ const finishedLot = result => ({
   price: result.finalPrice,
   leaderId: result.winnerId,
   leaderName: result.winnerName,
+  leaderDeleted: result.winnerDeleted,
   reserve: result.reserve,
   version: result.version,
 });
@@ -138,14 +139,19 @@ export const SERVER_EVENTS = {
     }
   },
   'bid:new': (room, bids) => append(room, 'feed', bids, FEED_WINDOW),
-  'bid:voided': (room, {itemId, userId, displayName, unwoundBidIds}) => {
+  'bid:voided': (
+    room,
+    {itemId, userId, displayName, accountClosed, unwoundBidIds},
+  ) => {
     const own = userId === room.userId;
     room.feed = room.feed.filter(
       bid =>
         !(bid.itemId === itemId && bid.bidderId === userId) &&
         !unwoundBidIds.includes(bid.id),
     );
-    room.notice = {kind: 'voided', own, name: displayName};
+    room.notice = accountClosed
+      ? {kind: 'accountClosed'}
+      : {kind: 'voided', own, name: displayName};
     if (own) {
       room.bidItemId = null;
       dropAcceptedBid(room, itemId);

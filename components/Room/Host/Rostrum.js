@@ -24,9 +24,11 @@ import TimerChoice from './TimerChoice';
 // The host is looking at the camera, so a stray tap comes later than a buyer's would.
 const REST_MS = 1000;
 
-const Lead = () => {
-  const hasLeader = useRoom(room => Boolean(room.lot?.leaderId));
-  return <Standing position={hasLeader ? 'watching' : 'unopened'} />;
+const Lead = ({connected}) => {
+  const position = useRoom(({lot}) =>
+    lot?.leaderId ? 'watching' : 'unopened',
+  );
+  return <Standing position={connected ? position : 'stale'} />;
 };
 
 /** The host's dock. One button, always in the same place, opens a lot and then closes it. */
@@ -83,7 +85,7 @@ const Rostrum = ({show, onInspect, onAdd}) => {
           onPress={() => onInspect(open)}>
           <LivePrice currency={show.currency} />
         </LotHeading>
-        <Lead />
+        <Lead connected={connected} />
         {actions({
           tone: 'live',
           icon: 'hammer',
