@@ -31,3 +31,17 @@ export const ITEM_COLUMNS = `
   CASE WHEN i.reserve_price IS NULL THEN 'none'
        WHEN i.high_bid >= i.reserve_price THEN 'met'
        ELSE 'unmet' END AS reserve`;
+
+/** An item as its seller sees it. `rerun` says that it has been put in a show again. */
+export const OwnItem = Item.extend({
+  reservePrice: text.nullable(),
+  callCount: z.int(),
+  fellThrough: z.boolean(),
+  rerun: z.boolean(),
+});
+
+export const AFTERMATH = `i.fell_through_at IS NOT NULL AS fell_through,
+  (SELECT true FROM items again WHERE again.rerun_of = i.id) IS NOT NULL AS rerun`;
+
+export const OWN_ITEM_COLUMNS = `${ITEM_COLUMNS}, ${AFTERMATH}, i.reserve_price,
+  (SELECT count(*) FROM calls WHERE item_id = i.id) AS call_count`;

@@ -9,11 +9,11 @@ export class Refusal {
 /** The tables of all features together, for the API reference. */
 export const EVERY_REFUSAL = {};
 
-/** Turns a feature's table of `code: [status, English]` into `refuse(code, extra)`. */
+/** Turns a feature's table of `code: [status, English]` into `refuse(code, extra)`, which also knows the general codes. */
 export const refusalsFrom = table => {
   Object.assign(EVERY_REFUSAL, table);
   return (code, extra) => {
-    const [status, error] = table[code];
+    const [status, error] = table[code] ?? REFUSALS[code];
     return new Refusal(status, code, error, extra);
   };
 };

@@ -1,8 +1,6 @@
 import * as field from '@dallal/rules/fields';
 import {SHOW_STATUSES} from '@dallal/rules/shows';
 import {z} from 'zod';
-import {Item, ITEM_COLUMNS} from './items.js';
-import {found, refuse} from './refusal.js';
 import {Person, PERSON_COLUMNS, personJson} from './shapes.js';
 
 const text = z.string();
@@ -39,20 +37,6 @@ export const Seller = RatedPerson.extend({
   createdAt: text,
 });
 
-/** An item as its seller sees it. `rerun` says that it has been put in a show again. */
-export const OwnItem = Item.extend({
-  reservePrice: text.nullable(),
-  callCount: z.int(),
-  fellThrough: z.boolean(),
-  rerun: z.boolean(),
-});
-
-const AFTERMATH = `i.fell_through_at IS NOT NULL AS fell_through,
-  (SELECT true FROM items again WHERE again.rerun_of = i.id) IS NOT NULL AS rerun`;
-
-export const OWN_ITEM_COLUMNS = `${ITEM_COLUMNS}, ${AFTERMATH}, i.reserve_price,
-  (SELECT count(*) FROM calls WHERE item_id = i.id) AS call_count`;
-
 /** The `turn` column, which orders the shows of one status, as part of a cursor. */
 export const turnKey = z.string().regex(/^-?\d{1,15}$/);
 
@@ -82,30 +66,3 @@ export const SELLER_COLUMNS = `
   ${PERSON_COLUMNS}, u.rating_avg, u.rating_count, u.created_at,
   coalesce((SELECT followers FROM follower_counts WHERE seller_id = u.id), 0) AS follower_count,
   ${follows('u.id')} AS following, ${hasBlocked('u.id')} AS blocked`;
-
-/** To anyone but its seller, a draft does not exist. */
-export const seenBy = (user, show) =>
-  found(show?.status === 'draft' && show.sellerId !== user.id ? null : show);
-
-export const ownedBy = (user, show) => {
-  if (seenBy(user, show).sellerId !== user.id) {
-    throw refuse('forbidden');
-  }
-  return show;
-};
-
-export const lockShow = (tx, showId) =>
-  tx.row('SELECT * FROM shows WHERE id = $1 FOR NO KEY UPDATE', [showId]);
-
-/** Gives `{show, item}`, locked in that order, as every change to an item takes them. */
-export const lockItem = async (tx, itemId) => {
-  const {showId} = found(
-    await tx.row('SELECT show_id FROM items WHERE id = $1', [itemId]),
-  );
-  const show = await lockShow(tx, showId);
-  const item = await tx.row(
-    `SELECT *, ${AFTERMATH} FROM items i WHERE id = $1 FOR NO KEY UPDATE`,
-    [itemId],
-  );
-  return {show, item: found(item)};
-};

@@ -2,10 +2,10 @@ import * as field from '@dallal/rules/fields';
 import {isLeftOver, offerExpiry} from '@dallal/rules/shows';
 import {z} from 'zod';
 import {Item, ITEM_COLUMNS} from '../core/items.js';
+import {lockItem, ownedBy} from '../core/ownership.js';
 import {byTime, PAGE_LIMIT, pageOf, toPage} from '../core/paging.js';
 import {found} from '../core/refusal.js';
 import {byId, DONE, Done, Person} from '../core/shapes.js';
-import {lockItem, ownedBy} from '../core/shows.js';
 import {
   holdAccount,
   inGoodStanding,

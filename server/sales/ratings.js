@@ -1,9 +1,8 @@
 import {ratingForm} from '@dallal/rules/forms';
 import {z} from 'zod';
+import {seenBy} from '../core/ownership.js';
 import {byTime, PAGE_LIMIT, pageOf, toPage} from '../core/paging.js';
-import {refuse as refuseAnyone} from '../core/refusal.js';
 import {byId, DONE, Done, Person} from '../core/shapes.js';
-import {seenBy} from '../core/shows.js';
 import {holdAccount} from '../core/standing.js';
 import {personOf} from './contact.js';
 import {refuse} from './refusals.js';
@@ -40,7 +39,7 @@ export const addRatings = ({http, db, clock, refresh}) => {
           ),
         );
         if (winnerId !== user.id) {
-          throw refuseAnyone('forbidden');
+          throw refuse('forbidden');
         }
         if (!completedAt) {
           throw refuse('not_completed');

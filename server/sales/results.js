@@ -2,9 +2,10 @@ import * as field from '@dallal/rules/fields';
 import {toDecimal} from '@dallal/rules/money';
 import {isLeftOver} from '@dallal/rules/shows';
 import {z} from 'zod';
+import {OWN_ITEM_COLUMNS, OwnItem} from '../core/items.js';
+import {ownedBy} from '../core/ownership.js';
 import {cursorOf, key, PAGE_LIMIT, pageOf, toPage} from '../core/paging.js';
 import {byId, Person, timeJson} from '../core/shapes.js';
-import {OWN_ITEM_COLUMNS, ownedBy, OwnItem} from '../core/shows.js';
 import {bestRemainingBid} from './bidders.js';
 import {Contact, contactFor, contactOf, personOf} from './contact.js';
 

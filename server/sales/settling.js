@@ -1,5 +1,5 @@
+import {lockItem, ownedBy} from '../core/ownership.js';
 import {byId, DONE, Done} from '../core/shapes.js';
-import {lockItem, ownedBy} from '../core/shows.js';
 import {refuse} from './refusals.js';
 
 /** A sale ends in one of two ways, for good: it is completed, or it falls through. */

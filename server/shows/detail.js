@@ -2,16 +2,11 @@ import {showAllows} from '@dallal/rules/shows';
 import {toDecimal} from '@dallal/rules/money';
 import {z} from 'zod';
 import {Item, ITEM_COLUMNS} from '../core/items.js';
+import {OWN_ITEM_COLUMNS, OwnItem} from '../core/items.js';
+import {seenBy} from '../core/ownership.js';
 import {publicOrigin} from '../core/request.js';
 import {byId} from '../core/shapes.js';
-import {
-  hasBlocked,
-  OWN_ITEM_COLUMNS,
-  OwnItem,
-  seenBy,
-  Show,
-  SHOW_COLUMNS,
-} from '../core/shows.js';
+import {hasBlocked, Show, SHOW_COLUMNS} from '../core/shows.js';
 
 const amount = z.string().nullable();
 

@@ -1,6 +1,6 @@
 import * as field from '@dallal/rules/fields';
 import {showAllows} from '@dallal/rules/shows';
-import {lockShow, ownedBy} from '../core/shows.js';
+import {lockShow, ownedBy} from '../core/ownership.js';
 import {refuse} from './refusals.js';
 
 /** A caller may choose the id of what it creates, so that it can safely ask again after a lost reply. */

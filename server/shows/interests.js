@@ -1,6 +1,6 @@
 import {isFrozen} from '@dallal/rules/shows';
+import {seenBy} from '../core/ownership.js';
 import {byId, DONE, Done} from '../core/shapes.js';
-import {seenBy} from '../core/shows.js';
 import {holdAccount} from '../core/standing.js';
 import {allowing} from './guards.js';
 import {refuse} from './refusals.js';

@@ -4,9 +4,10 @@ import {itemForm} from '@dallal/rules/forms';
 import {LIMITS} from '@dallal/rules/limits';
 import {isFrozen, isLeftOver} from '@dallal/rules/shows';
 import {z} from 'zod';
+import {OwnItem} from '../core/items.js';
+import {lockItem, ownedBy} from '../core/ownership.js';
 import {check} from '../core/refusal.js';
 import {byId, DONE, Done} from '../core/shapes.js';
-import {lockItem, ownedBy, OwnItem} from '../core/shows.js';
 import {lockAccount} from '../core/standing.js';
 import {allowing, CHOSEN_ID, lockOwnShow} from './guards.js';
 import {

@@ -1,9 +1,9 @@
 import * as field from '@dallal/rules/fields';
 import {lapseTime, scheduleProblem} from '@dallal/rules/shows';
 import {z} from 'zod';
+import {lockShow, ownedBy} from '../core/ownership.js';
 import {invalidFields} from '../core/refusal.js';
 import {byId, DONE, Done} from '../core/shapes.js';
-import {lockShow, ownedBy} from '../core/shows.js';
 import {lockAccount} from '../core/standing.js';
 import {readDetail, ShowDetail} from './detail.js';
 import {allowing, lockOwnShow} from './guards.js';

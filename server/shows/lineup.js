@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {LIMITS} from '@dallal/rules/limits';
 import {foldText} from '@dallal/rules/text';
-import {OWN_ITEM_COLUMNS} from '../core/shows.js';
+import {OWN_ITEM_COLUMNS} from '../core/items.js';
 import {refuse} from './refusals.js';
 
 // Changes to a show's items. The caller holds the lock on the show.
