@@ -10,6 +10,7 @@ const shared = {
   stage: '#000000',
   glass: 'rgba(0, 0, 0, 0.65)',
   scrim: 'rgba(2, 6, 23, 0.6)',
+  haze: 'rgba(148, 163, 184, 0.14)',
 };
 
 const LIGHT = {
@@ -70,9 +71,12 @@ const TYPE = {
 const LEADING = 1.5;
 
 const LARGE_TEXT = 1.4;
+const NARROW = 360;
+const TABLET = 600;
+const TABLET_CARD = 230;
 
 const columnsFor = (width, textScale) => {
-  const columns = width >= 900 ? 5 : width >= 600 ? 4 : 2;
+  const columns = Math.max(2, Math.floor(width / TABLET_CARD));
   return textScale > LARGE_TEXT ? Math.ceil(columns / 2) : columns;
 };
 
@@ -99,9 +103,11 @@ export const buildTheme = ({dark, isRtl, width, textScale}) => {
     width,
     maxWidth: 720,
     target: 44,
-    barHeight: 56,
+    barHeight: Math.max(56, size(58)),
     textScale,
     isLargeText: textScale > LARGE_TEXT,
+    isNarrow: width / textScale < NARROW,
+    isTablet: width >= TABLET,
     columns: columnsFor(width, textScale),
     radius: {sm: 8, md: 12, lg: 16, xl: 24, pill: 999},
     fonts: FONTS,

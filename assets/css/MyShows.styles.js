@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import SectionTitle from '../../components/Kit/SectionTitle';
-import {centered, color, radius, space, target} from './tokens';
+import {space, target} from './tokens';
 
 export const GroupTitle = styled(SectionTitle)`
   margin-top: ${({$first}) => space($first ? 0 : 2)};
@@ -25,15 +25,4 @@ export const Summary = styled.View`
 
 export const Spinner = styled.ActivityIndicator`
   width: ${target};
-`;
-
-export const LotNumber = styled.View`
-  ${centered}
-  position: absolute;
-  top: ${space(1)};
-  start: ${space(1)};
-  min-width: ${space(5.5)};
-  padding: 0 ${space(1)};
-  border-radius: ${radius('sm')};
-  background-color: ${color('glass')};
 `;

@@ -8,6 +8,10 @@ export const WideButton = styled(Button)`
   flex-grow: 1;
 `;
 
+export const FooterButton = styled(WideButton).attrs(({theme}) => ({
+  small: theme.isNarrow,
+}))``;
+
 export const Half = styled.View`
   flex-grow: 1;
   flex-basis: ${({theme}) => (theme.textScale > 1.3 ? '100%' : '40%')};

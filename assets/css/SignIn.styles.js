@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import Button from '../../components/Kit/Button';
 import Text from '../../components/Kit/Text';
 import {centered, size, space} from './tokens';
 
@@ -24,6 +25,11 @@ export const Logo = styled.Image`
 export const Form = styled.View`
   flex-grow: 1;
   gap: ${space(3)};
+`;
+
+// Its word lines up with the card's edge, whether it wraps or not.
+export const ChangeButton = styled(Button)`
+  margin: 0 ${space(-3)};
 `;
 
 export const Address = styled(Text)`

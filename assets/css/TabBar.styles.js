@@ -1,9 +1,19 @@
 import styled from 'styled-components/native';
+import Fade from '../../components/Kit/Fade';
 import Text from '../../components/Kit/Text';
 import Touchable from '../../components/Kit/Touchable';
 import {centered, color, radius, raised, size} from './tokens';
 
 const INSET = 8;
+
+// A list fades out behind the bar, so that no scraps of it show underneath.
+export const Ground = styled(Fade).attrs({tone: 'page'})`
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  height: ${({$bottom}) => Math.max($bottom, INSET)}px;
+`;
 
 export const Dock = styled.View`
   position: absolute;

@@ -40,7 +40,7 @@ const SellerProfile = ({route}) => {
       actions={[
         query.currentData &&
           sellerId !== me.id && {
-            icon: 'ellipsis-horizontal',
+            icon: 'ellipsis-vertical',
             label: t('kit.more'),
             onPress: () => setChoosing(true),
           },

@@ -1,6 +1,5 @@
 import {LIMITS} from '@dallal/rules/limits';
 import {useTranslation} from 'react-i18next';
-import {useTheme} from 'styled-components/native';
 import {Label} from '../../assets/css/Kit/Controls.styles';
 import {Gallery} from '../../assets/css/Kit/Lot.styles';
 import {CATEGORY_LOOKS} from '../../constants/categories';
@@ -29,20 +28,13 @@ const Fact = ({icon, children}) => (
 
 const ShowOverview = ({show}) => {
   const {t} = useTranslation();
-  const {width, maxWidth} = useTheme();
   const format = useFormat();
   const late = useRunningLate(show);
   const photos = highlightsOf(show);
 
   return (
     <>
-      {photos.length > 0 && (
-        <Gallery
-          urls={photos}
-          label={show.title}
-          height={Math.round(Math.min(width, maxWidth) * 0.56)}
-        />
-      )}
+      {photos.length > 0 && <Gallery urls={photos} label={show.title} />}
       <Card>
         <Stack row wrap gap={1.5}>
           <StatusPill status={show.status} scheduledAt={show.scheduledAt} />

@@ -4,11 +4,10 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {z} from 'zod';
-import {Address} from '../../assets/css/SignIn.styles';
+import {Address, ChangeButton} from '../../assets/css/SignIn.styles';
 import useFormat from '../../hooks/useFormat';
 import {useVerifyCodeMutation} from '../../store/api/account';
 import {sessionEnded} from '../../store/session';
-import Button from '../Kit/Button';
 import Card from '../Kit/Card';
 import CodeField from '../Kit/CodeField';
 import Stack from '../Kit/Stack';
@@ -64,11 +63,11 @@ const SignInCode = ({navigation, route}) => {
       <Card>
         <Stack gap={0}>
           <Text tone="muted">{t('entry.sentTo')}</Text>
-          <Stack row wrap gap={0} justify="space-between">
+          <Stack row wrap gap={2} justify="space-between">
             <Address ltr weight="semibold" maxScale={1.4}>
               {format.identifier(identifier)}
             </Address>
-            <Button
+            <ChangeButton
               small
               variant="ghost"
               label={t('entry.change')}

@@ -17,24 +17,20 @@ const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
   const refusalText = useRefusalText();
   // Beside a keyboard or in large text, a small phone has room for the form alone.
   const isTyping = useKeyboardOpen();
-  const {isLargeText} = useTheme();
+  const {isLargeText, isTablet} = useTheme();
   const language = useLanguage();
   const other = language.options.find(({value}) => value !== language.value);
+  const button = refusal ? (
+    <Stack gap={2}>
+      <Banner tone="danger" message={refusalText(refusal)} />
+      <Button label={t('kit.retry')} icon="refresh" onPress={onRetry} />
+    </Stack>
+  ) : (
+    <Button {...action} />
+  );
 
   return (
-    <Screen
-      bare
-      scroll
-      footer={
-        refusal ? (
-          <Stack gap={2}>
-            <Banner tone="danger" message={refusalText(refusal)} />
-            <Button label={t('kit.retry')} icon="refresh" onPress={onRetry} />
-          </Stack>
-        ) : (
-          <Button {...action} />
-        )
-      }>
+    <Screen bare scroll footer={!isTablet && button}>
       {!isTyping && (
         <Stack row justify="flex-end">
           <Button
@@ -65,7 +61,10 @@ const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
             )}
           </Brand>
         )}
-        <Form>{children}</Form>
+        <Form>
+          {children}
+          {isTablet && button}
+        </Form>
       </Column>
     </Screen>
   );

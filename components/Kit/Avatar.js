@@ -6,6 +6,9 @@ import Text from './Text';
 const variantFor = size =>
   size >= 64 ? 'display' : size >= 36 ? 'heading' : 'caption';
 
+// Alone, ه looks like the digit ٥, so Arabic writes that initial joined.
+const initialOf = ([letter]) => (letter === 'ه' ? 'هـ' : letter);
+
 const Avatar = ({person, size = 40}) => {
   const theme = useTheme();
   if (person.deleted || !person.displayName) {
@@ -13,7 +16,6 @@ const Avatar = ({person, size = 40}) => {
   }
   const tones = Object.values(theme.colors.tabs);
   const tone = tones[person.id.charCodeAt(0) % tones.length];
-  const [initial] = person.displayName.toUpperCase();
   return (
     <Tile aria-hidden $round $tone={tone} $size={size}>
       <Text
@@ -21,7 +23,7 @@ const Avatar = ({person, size = 40}) => {
         weight="semibold"
         tone={theme.ink(tone)}
         maxScale={1}>
-        {initial}
+        {initialOf(person.displayName.toUpperCase())}
       </Text>
     </Tile>
   );

@@ -4,6 +4,7 @@ import Icon from './Icon';
 const Chip = ({
   label,
   selected,
+  filling,
   icon,
   tone = 'muted',
   role = selected === undefined ? 'button' : 'radio',
@@ -14,6 +15,7 @@ const Chip = ({
     role={role}
     aria-checked={role === 'button' ? undefined : Boolean(selected)}
     $selected={selected}
+    $filling={filling}
     {...props}>
     {icon && (
       <Icon

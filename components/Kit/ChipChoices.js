@@ -18,6 +18,7 @@ const ChipChoices = ({options, value, onChange, multiple, label, disabled}) => (
         key={String(choice)}
         role={multiple ? 'checkbox' : 'radio'}
         selected={multiple ? value.includes(choice) : value === choice}
+        filling={multiple}
         disabled={disabled}
         onPress={() => onChange(multiple ? toggled(value, choice) : choice)}
         {...look}

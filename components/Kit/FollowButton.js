@@ -5,10 +5,12 @@ import useSavedSwitch from '../../hooks/useSavedSwitch';
 import {offerAlerts} from '../../store/api/alerts';
 import {useSetFollowMutation} from '../../store/api/browse';
 import Button from './Button';
+import IconButton from './IconButton';
 
 const FollowButton = ({
   seller,
   following,
+  iconOnly,
   small,
   short = small,
   variant,
@@ -43,7 +45,17 @@ const FollowButton = ({
         label: t(short ? 'kit.follow.short' : 'kit.follow.off'),
         onPress: follow,
       };
-  return <Button small={small} style={style} {...look} />;
+  return iconOnly ? (
+    <IconButton
+      variant="tinted"
+      icon={look.icon ?? 'person-add'}
+      tone={look.tone}
+      label={look.label}
+      onPress={look.onPress}
+    />
+  ) : (
+    <Button small={small} style={style} {...look} />
+  );
 };
 
 export default FollowButton;

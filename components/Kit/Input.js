@@ -11,6 +11,7 @@ const Input = ({
   leading,
   trailing,
   ltr,
+  maxScale,
   autoFocus,
   onFocus,
   onBlur,
@@ -38,6 +39,7 @@ const Input = ({
         placeholderTextColor={theme.colors.placeholder}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         $ltr={ltr}
+        $maxScale={maxScale}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);

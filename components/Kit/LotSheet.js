@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTheme} from 'styled-components/native';
 import {Gallery, Outlined} from '../../assets/css/Kit/Lot.styles';
 import useFormat from '../../hooks/useFormat';
 import {isUndecided, priceOf} from '../../utils/lots';
@@ -16,7 +15,6 @@ import Text from './Text';
 
 const LotSheet = ({show, item, planning, onClose}) => {
   const {t} = useTranslation();
-  const {size} = useTheme();
   const format = useFormat();
   const [editing, setEditing] = useState(false);
   const {amount, labelKey} = priceOf(item);
@@ -41,7 +39,7 @@ const LotSheet = ({show, item, planning, onClose}) => {
         )
       }>
       {item.photoUrls.length > 0 && (
-        <Gallery urls={item.photoUrls} label={item.title} height={size(230)} />
+        <Gallery urls={item.photoUrls} label={item.title} />
       )}
       <Text variant="heading">{item.title}</Text>
       <LotStatus item={item} />

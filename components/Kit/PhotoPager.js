@@ -7,7 +7,7 @@ import PhotoViewer from './PhotoViewer';
 import Swiper from './Swiper';
 import Touchable from './Touchable';
 
-const PhotoPager = ({urls, label, height, fit, dotsAt = 'bottom', style}) => {
+const PhotoPager = ({urls, label, ratio, fit, dotsAt = 'bottom', style}) => {
   const {t} = useTranslation();
   const [reached, setReached] = useState(0);
   const [enlarged, setEnlarged] = useState(null);
@@ -15,7 +15,7 @@ const PhotoPager = ({urls, label, height, fit, dotsAt = 'bottom', style}) => {
   const index = reached < total ? reached : 0;
 
   return (
-    <PagerFrame $height={height} style={style}>
+    <PagerFrame $ratio={ratio} style={style}>
       <Swiper
         count={total}
         index={index}

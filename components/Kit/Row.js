@@ -7,9 +7,7 @@ import Stack from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
 
-// Large text needs the width more than the picture.
-const RowTile = props => !useTheme().isLargeText && <IconTile {...props} />;
-
+/** Large text needs the whole width, so the icon goes and the `aside` moves under the title. */
 const Row = ({
   title,
   subtitle,
@@ -17,33 +15,39 @@ const Row = ({
   tone,
   leading,
   value,
+  aside,
   trailing,
   ...props
-}) => (
-  <RowFrame as={props.onPress && Touchable} {...props}>
-    {icon ? <RowTile icon={icon} tone={tone} /> : leading}
-    <Stack grow gap={0}>
-      <Stack row wrap gap={1} justify="space-between">
-        <Label
-          weight="medium"
-          numberOfLines={3}
-          tone={tone === 'danger' ? tone : 'text'}>
-          {title}
-        </Label>
-        {value ? <Label tone="muted">{value}</Label> : null}
+}) => {
+  const {isLargeText} = useTheme();
+  return (
+    <RowFrame as={props.onPress && Touchable} {...props}>
+      {icon ? !isLargeText && <IconTile icon={icon} tone={tone} /> : leading}
+      <Stack grow gap={0}>
+        <Stack row wrap gap={1} justify="space-between">
+          <Label
+            weight="medium"
+            numberOfLines={3}
+            tone={tone === 'danger' ? tone : 'text'}>
+            {title}
+          </Label>
+          {value ? <Label tone="muted">{value}</Label> : null}
+        </Stack>
+        {subtitle ? (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {isLargeText && aside}
       </Stack>
-      {subtitle ? (
-        <Text variant="caption" tone="muted">
-          {subtitle}
-        </Text>
-      ) : null}
-    </Stack>
-    {trailing === undefined && props.onPress ? (
-      <Icon name="chevron-forward" size={18} tone="muted" />
-    ) : (
-      trailing
-    )}
-  </RowFrame>
-);
+      {!isLargeText && aside}
+      {trailing === undefined && !aside && props.onPress ? (
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      ) : (
+        trailing
+      )}
+    </RowFrame>
+  );
+};
 
 export default Row;

@@ -15,7 +15,16 @@ import usePullToRefresh from '../../hooks/usePullToRefresh';
 import OfflineBanner from './OfflineBanner';
 import TopBar from './TopBar';
 
-const Screen = ({bare, scroll, onRefresh, footer, wide, children, ...bar}) => {
+const Screen = ({
+  bare,
+  tabs,
+  scroll,
+  onRefresh,
+  footer,
+  wide,
+  children,
+  ...bar
+}) => {
   const {dark} = useTheme();
   const focused = useIsFocused();
   const {top} = useSafeAreaInsets();
@@ -34,6 +43,7 @@ const Screen = ({bare, scroll, onRefresh, footer, wide, children, ...bar}) => {
       )}
       {bare ? <StatusGap $top={top} /> : <TopBar {...bar} />}
       {focused && <OfflineBanner edge />}
+      {tabs}
       <Body $wide={wide}>
         {scroll ? (
           <Scroller

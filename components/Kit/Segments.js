@@ -1,4 +1,8 @@
-import {Segment, SegmentBar} from '../../assets/css/Kit/Controls.styles';
+import {
+  Segment,
+  SegmentBar,
+  SegmentMark,
+} from '../../assets/css/Kit/Controls.styles';
 import Text from './Text';
 
 const Segments = ({options, value, onChange, style}) => (
@@ -11,7 +15,6 @@ const Segments = ({options, value, onChange, style}) => (
           role="tab"
           label={option.label}
           aria-selected={selected}
-          $selected={selected}
           onPress={() => onChange(option.value)}>
           <Text
             variant="label"
@@ -20,6 +23,7 @@ const Segments = ({options, value, onChange, style}) => (
             tone={selected ? 'brand' : 'muted'}>
             {option.label}
           </Text>
+          {selected && <SegmentMark />}
         </Segment>
       );
     })}

@@ -37,7 +37,7 @@ const SheetFrame = ({
               role="heading"
               variant="heading"
               numberOfLines={3}
-              maxScale={1.4}>
+              maxScale={1.7}>
               {title}
             </Text>
           </Stack>

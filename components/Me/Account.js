@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import useMe from '../../hooks/useMe';
-import Avatar from '../Kit/Avatar';
 import Button from '../Kit/Button';
 import Card from '../Kit/Card';
+import PersonHeading from '../Kit/PersonHeading';
 import Row from '../Kit/Row';
 import Screen from '../Kit/Screen';
-import Stack from '../Kit/Stack';
 import Stars from '../Kit/Stars';
 import Text from '../Kit/Text';
 import RowGroup from './RowGroup';
@@ -26,23 +25,14 @@ const Account = ({navigation}) => {
   return (
     <Screen scroll title={t('shell.tabs.Account')}>
       <Card>
-        <Stack row gap={4}>
-          <Avatar person={me} size={64} />
-          <Stack grow gap={0}>
-            <Text variant="title" maxScale={1.4}>
-              {me.displayName}
-            </Text>
-            <Text ltr variant="label" tone="muted" maxScale={1.4}>
-              {format.phone(me.phone)}
-            </Text>
-            <Text variant="caption" tone="muted" maxScale={1.4}>
-              {t('me.since', {month: format.month(me.createdAt)})}
-            </Text>
-          </Stack>
-        </Stack>
-        {me.ratingCount > 0 && (
-          <Stars value={me.ratingAvg} count={me.ratingCount} />
-        )}
+        <PersonHeading person={me}>
+          {me.ratingCount > 0 && (
+            <Stars value={me.ratingAvg} count={me.ratingCount} />
+          )}
+          <Text ltr variant="label" tone="muted">
+            {format.phone(me.phone)}
+          </Text>
+        </PersonHeading>
         <Button
           small
           variant="secondary"
@@ -52,7 +42,11 @@ const Account = ({navigation}) => {
         />
       </Card>
       <RowGroup>
-        <Row icon="alarm-outline" tone="warning" {...linkTo('Reminders')} />
+        <Row
+          icon="notifications-outline"
+          tone="warning"
+          {...linkTo('Reminders')}
+        />
         <Row icon="heart-outline" tone="accent" {...linkTo('Following')} />
         {me.isSeller && (
           <Row

@@ -36,7 +36,7 @@ const BlockedUsers = () => {
             <Row
               leading={<Avatar person={person} />}
               title={format.name(person)}
-              trailing={
+              aside={
                 <Button
                   small
                   variant="secondary"

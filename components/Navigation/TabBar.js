@@ -5,6 +5,7 @@ import {
   Dock,
   Dot,
   Glyph,
+  Ground,
   Slot,
   SlotLabel,
 } from '../../assets/css/TabBar.styles';
@@ -59,13 +60,16 @@ const TabBar = ({state, navigation, insets}) => {
   });
 
   return (
-    <Dock $bottom={insets.bottom}>
-      <Bar role="tablist">
-        {tabs.slice(0, 2)}
-        <GoLiveDisc navigation={navigation} />
-        {tabs.slice(2)}
-      </Bar>
-    </Dock>
+    <>
+      <Ground $bottom={insets.bottom} />
+      <Dock $bottom={insets.bottom}>
+        <Bar role="tablist">
+          {tabs.slice(0, 2)}
+          <GoLiveDisc navigation={navigation} />
+          {tabs.slice(2)}
+        </Bar>
+      </Dock>
+    </>
   );
 };
 

@@ -55,8 +55,9 @@ const Reports = () => {
   }));
 
   return (
-    <Screen title={t('operator.title')}>
-      <Segments options={options} value={name} onChange={setName} />
+    <Screen
+      title={t('operator.title')}
+      tabs={<Segments options={options} value={name} onChange={setName} />}>
       <List key={name} name={name} />
     </Screen>
   );

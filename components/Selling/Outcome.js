@@ -1,16 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {SALE_STAGE_LOOKS} from '../../constants/saleStages';
 import useFormat from '../../hooks/useFormat';
 import Badge from '../Kit/Badge';
 import Price from '../Kit/Price';
 import Stack from '../Kit/Stack';
 import StatusPill from '../Kit/StatusPill';
 import Text from '../Kit/Text';
-
-const BADGES = {
-  fellThrough: {tone: 'danger', icon: 'close'},
-  completed: {tone: 'success', icon: 'checkmark-done'},
-  rerun: {tone: 'brand', icon: 'repeat'},
-};
 
 /** How a lot ended, and for how much. */
 const Outcome = ({result, sold}) => {
@@ -21,7 +16,7 @@ const Outcome = ({result, sold}) => {
     (result.fellThrough && 'fellThrough') ||
     (result.completedAt && 'completed');
   const badge = name => (
-    <Badge label={t(`selling.results.${name}`)} {...BADGES[name]} />
+    <Badge label={t(`selling.results.${name}`)} {...SALE_STAGE_LOOKS[name]} />
   );
   const fact = (name, amount) => (
     <Text variant="caption" tone="muted">

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Line, LotNumber, Summary} from '../../assets/css/MyShows.styles';
+import {Line, Summary} from '../../assets/css/MyShows.styles';
 import IconButton from '../Kit/IconButton';
-import Photo from '../Kit/Photo';
+import NumberedPhoto from '../Kit/NumberedPhoto';
 import Stack from '../Kit/Stack';
 import Text from '../Kit/Text';
 import Touchable from '../Kit/Touchable';
@@ -21,16 +20,7 @@ const PhotoRow = ({
   return (
     <Line>
       <Summary as={onPress && Touchable} onPress={onPress}>
-        <View>
-          <Photo url={photoUrl} size={number ? 64 : 76} />
-          {number && (
-            <LotNumber>
-              <Text variant="caption" weight="bold" tone="white" maxScale={1.3}>
-                {String(number)}
-              </Text>
-            </LotNumber>
-          )}
-        </View>
+        <NumberedPhoto url={photoUrl} number={number} size={number ? 64 : 76} />
         <Stack grow gap={0.5}>
           <Text weight="semibold" numberOfLines={2}>
             {title}

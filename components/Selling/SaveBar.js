@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {WideButton} from '../../assets/css/ShowEditor.styles';
+import {FooterButton} from '../../assets/css/ShowEditor.styles';
 import useRefusalText from '../../hooks/useRefusalText';
 import Banner from '../Kit/Banner';
 import Stack from '../Kit/Stack';
@@ -24,8 +24,7 @@ const SaveBar = ({buttons, saving, failure, uploading}) => {
       )}
       <Stack row wrap gap={2}>
         {buttons.filter(Boolean).map(({name, disabled, ...button}) => (
-          <WideButton
-            small
+          <FooterButton
             key={name}
             loading={saving === name}
             disabled={disabled || Boolean(saving)}

@@ -2,7 +2,7 @@ import {showAllows} from '@dallal/rules/shows';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {WideButton} from '../../assets/css/ShowEditor.styles';
+import {FooterButton} from '../../assets/css/ShowEditor.styles';
 import useFormat from '../../hooks/useFormat';
 import ActionSheet from '../Kit/ActionSheet';
 import Button from '../Kit/Button';
@@ -46,14 +46,13 @@ const ShowItems = ({show, onDetails, onRefresh}) => {
           onPress: () => setSheet('options'),
         },
       ]}
+      tabs={<EditorTabs show={show} value="items" onLeave={onDetails} />}
       footer={
         onAir && (
           <Stack gap={1}>
             <Stack row wrap gap={2}>
-              {schedule && (
-                <WideButton small variant="secondary" {...schedule} />
-              )}
-              <WideButton small tone="live" {...onAir} />
+              {schedule && <FooterButton variant="secondary" {...schedule} />}
+              <FooterButton tone="live" {...onAir} />
             </Stack>
             {start && (
               <Button
@@ -70,7 +69,6 @@ const ShowItems = ({show, onDetails, onRefresh}) => {
           </Stack>
         )
       }>
-      <EditorTabs show={show} value="items" onLeave={onDetails} />
       <ItemList
         show={show}
         editable={showAllows(show, 'edit')}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useTheme} from 'styled-components/native';
 import {Amount, Thumbnail} from '../../assets/css/Won.styles';
 import PhotoViewer from '../Kit/PhotoViewer';
 import Stack from '../Kit/Stack';
@@ -8,17 +9,18 @@ import Touchable from '../Kit/Touchable';
 
 const ItemSummary = ({item, showTitle, amount, currency, lost}) => {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const [enlarged, setEnlarged] = useState(null);
   const {title, photoUrls} = item;
 
   return (
-    <Stack row align="flex-start">
+    <Stack row={!isLargeText} align={isLargeText ? 'stretch' : 'flex-start'}>
       <Touchable
         label={t('wins.photos', {title})}
         onPress={() => setEnlarged(0)}>
         <Thumbnail url={photoUrls[0]} size={84} $lost={lost} />
       </Touchable>
-      <Stack grow gap={0.5}>
+      <Stack grow={!isLargeText} gap={0.5}>
         <Text weight="semibold">{title}</Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {showTitle}

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Label} from '../../assets/css/Kit/Controls.styles';
 import {EvenButton} from '../../assets/css/Kit/EvenButton.styles';
 import {OfferPanel} from '../../assets/css/Won.styles';
 import useConfirm from '../../hooks/useConfirm';
@@ -56,9 +57,9 @@ const OfferCard = ({offer}) => {
           icon="sparkles"
           label={t('wins.offer.badge')}
         />
-        <Text variant="caption" tone="muted">
+        <Label variant="caption" tone="muted">
           {t('wins.offer.ends', {time: format.when(offer.expiresAt)})}
-        </Text>
+        </Label>
       </Stack>
       <ItemSummary
         item={item}

@@ -1,5 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Label} from '../../assets/css/Kit/Controls.styles';
+import {SALE_STAGE_LOOKS} from '../../constants/saleStages';
 import useFormat from '../../hooks/useFormat';
 import useMe from '../../hooks/useMe';
 import Badge from '../Kit/Badge';
@@ -12,12 +14,6 @@ import ItemSummary from './ItemSummary';
 import OwnRating from './OwnRating';
 import RateSeller from './RateSeller';
 import SoldBy from './SoldBy';
-
-const BADGES = {
-  arranging: {tone: 'warning', icon: 'time'},
-  completed: {tone: 'success', icon: 'checkmark-circle'},
-  fellThrough: {tone: 'danger', icon: 'close-circle'},
-};
 
 const stageOf = ({fellThrough, completedAt}) => {
   if (fellThrough) {
@@ -36,10 +32,10 @@ const WinCard = ({win}) => {
   return (
     <Card role="article" aria-label={title}>
       <Stack row wrap gap={2} justify="space-between">
-        <Badge label={t(`wins.stage.${stage}`)} {...BADGES[stage]} />
-        <Text variant="caption" tone="muted">
+        <Badge label={t(`wins.stage.${stage}`)} {...SALE_STAGE_LOOKS[stage]} />
+        <Label variant="caption" tone="muted">
           {format.when(win.wonAt)}
-        </Text>
+        </Label>
       </Stack>
       <ItemSummary
         item={win}

@@ -34,7 +34,7 @@ export const Entry = styled.TextInput`
   outline-style: solid;
   color: ${color('text')};
   font-family: ${({theme}) => theme.fonts.regular};
-  font-size: ${({theme}) => theme.type('body').fontSize}px;
+  font-size: ${({theme, $maxScale}) => theme.type('body', $maxScale).fontSize}px;
   text-align: ${({theme, $ltr}) => (theme.isRtl && !$ltr ? 'right' : 'left')};
 `;
 

@@ -24,7 +24,7 @@ export const LotBody = styled(Touchable)`
   padding: ${space(2.5)};
 `;
 
-export const Gallery = styled(PhotoPager)`
+export const Gallery = styled(PhotoPager).attrs({ratio: 1.55})`
   border-radius: ${radius('lg')};
 `;
 

@@ -24,7 +24,18 @@ export const Strip = styled(Direction)`
 
 export const PagerFrame = styled.View`
   overflow: hidden;
-  ${({$height}) => ($height ? `height: ${$height}px;` : 'flex: 1;')}
+  ${({$ratio}) => ($ratio ? `width: 100%; aspect-ratio: ${$ratio};` : 'flex: 1;')}
+`;
+
+export const LotNumber = styled.View`
+  ${centered}
+  position: absolute;
+  top: ${space(1)};
+  start: ${space(1)};
+  min-width: ${space(5.5)};
+  padding: 0 ${space(1)};
+  border-radius: ${radius('sm')};
+  background-color: ${color('glass')};
 `;
 
 export const Dots = styled.View`

@@ -1,5 +1,5 @@
 import {Animated} from 'react-native';
-import styled from 'styled-components/native';
+import styled, {css} from 'styled-components/native';
 import {color, column, covering, radius, raised, space} from '../tokens';
 
 export const Scrim = styled.Pressable`
@@ -9,17 +9,28 @@ export const Scrim = styled.Pressable`
 
 export const Dock = styled.KeyboardAvoidingView`
   flex: 1;
-  justify-content: flex-end;
+  justify-content: ${({theme}) => (theme.isTablet ? 'center' : 'flex-end')};
   padding-top: ${({theme, $top}) => $top + theme.space(8)}px;
 `;
 
-export const Surface = styled(Animated.View)`
-  ${column}
-  flex-grow: ${({$tall}) => ($tall ? 1 : 0)};
-  flex-shrink: 1;
+const docked = css`
   padding-bottom: ${({$bottom}) => $bottom}px;
   border-top-left-radius: ${radius('xl')};
   border-top-right-radius: ${radius('xl')};
+`;
+
+const floating = css`
+  align-self: center;
+  width: 560px;
+  max-height: 90%;
+  border-radius: ${radius('xl')};
+  overflow: hidden;
+`;
+
+export const Surface = styled(Animated.View)`
+  ${({theme}) => (theme.isTablet ? floating : docked)}
+  flex-grow: ${({$tall}) => ($tall ? 1 : 0)};
+  flex-shrink: 1;
   background-color: ${color('card')};
 `;
 

@@ -73,7 +73,7 @@ export const Notice = styled.View`
   align-items: center;
   justify-content: flex-end;
   column-gap: ${space(2)};
-  padding: ${space(2.5)} ${space(3)};
+  padding: 0 ${space(3)};
   border-radius: ${({$edge}) => ($edge ? '0px' : radius('md'))};
   overflow: hidden;
   background-color: ${color('card')};
@@ -83,6 +83,7 @@ export const NoticeText = styled.View`
   flex-grow: 1;
   flex-shrink: 1;
   flex-basis: 55%;
+  padding: ${space(2.5)} 0;
 `;
 
 // Laid over an opaque card, so that a notice also reads on top of a photo.
