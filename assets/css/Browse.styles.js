@@ -1,15 +1,7 @@
 import styled from 'styled-components/native';
 import Input from '../../components/Kit/Input';
 import Segments from '../../components/Kit/Segments';
-import Touchable from '../../components/Kit/Touchable';
-import {color, radius, space, target} from './tokens';
-
-export const Link = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: ${space(3)};
-  min-height: ${target};
-`;
+import {color, radius} from './tokens';
 
 // Wide enough at any text size that the button beside it wraps, not the name.
 export const RowMain = styled.View`
@@ -18,7 +10,8 @@ export const RowMain = styled.View`
   flex-basis: ${({theme}) => Math.min(100, 50 * theme.textScale)}%;
 `;
 
-export const SearchInput = styled(Input)`
+export const SearchInput = styled(Input).attrs({maxScale: 1.4})`
+  padding-end: 0;
   background-color: ${color('card')};
   border-color: ${color('card')};
 `;

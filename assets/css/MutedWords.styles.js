@@ -1,5 +1,4 @@
 import styled from 'styled-components/native';
-import Text from '../../components/Kit/Text';
 import {color, radius, space} from './tokens';
 
 export const WordPill = styled.View`
@@ -9,8 +8,4 @@ export const WordPill = styled.View`
   padding-start: ${space(4)};
   border-radius: ${radius('xl')};
   background-color: ${color('sunken')};
-`;
-
-export const Word = styled(Text)`
-  flex-shrink: 1;
 `;

@@ -2,8 +2,7 @@ import styled from 'styled-components/native';
 import Card from '../../components/Kit/Card';
 import Photo from '../../components/Kit/Photo';
 import Price from '../../components/Kit/Price';
-import Touchable from '../../components/Kit/Touchable';
-import {color, space} from './tokens';
+import {color} from './tokens';
 
 export const OfferPanel = styled(Card)`
   border-width: 1.5px;
@@ -16,11 +15,4 @@ export const Thumbnail = styled(Photo)`
 
 export const Amount = styled(Price)`
   text-decoration-line: ${({$lost}) => ($lost ? 'line-through' : 'none')};
-`;
-
-export const SellerLink = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: ${space(3)};
-  min-height: ${({theme}) => theme.target}px;
 `;

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Link, RowMain} from '../../assets/css/Browse.styles';
+import {RowMain} from '../../assets/css/Browse.styles';
+import {Link} from '../../assets/css/Kit/Controls.styles';
 import useFormat from '../../hooks/useFormat';
 import useOpenShow from '../../hooks/useOpenShow';
 import useRunningLate from '../../hooks/useRunningLate';

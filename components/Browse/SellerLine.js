@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {Link, RowMain} from '../../assets/css/Browse.styles';
+import {RowMain} from '../../assets/css/Browse.styles';
+import {Link} from '../../assets/css/Kit/Controls.styles';
 import useFormat from '../../hooks/useFormat';
 import Avatar from '../Kit/Avatar';
 import FollowButton from '../Kit/FollowButton';

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import useCurrencyOptions from '../../hooks/useCurrencyOptions';
 import useKeyboardOpen from '../../hooks/useKeyboardOpen';
 import useLanguage from '../../hooks/useLanguage';
 import useOpenPage from '../../hooks/useOpenPage';
@@ -11,7 +12,6 @@ import SelectField from '../Kit/SelectField';
 import Stack from '../Kit/Stack';
 import Text from '../Kit/Text';
 import ContactFields from '../Profile/ContactFields';
-import useCurrencyOptions from '../Profile/useCurrencyOptions';
 import useProfileForm from '../Profile/useProfileForm';
 import useSignOut from '../Profile/useSignOut';
 

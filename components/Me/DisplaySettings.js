@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
+import useCurrencyOptions from '../../hooks/useCurrencyOptions';
 import useFormat from '../../hooks/useFormat';
 import useLanguage from '../../hooks/useLanguage';
 import useMe from '../../hooks/useMe';
@@ -12,7 +13,6 @@ import Card from '../Kit/Card';
 import ChipChoices from '../Kit/ChipChoices';
 import Field from '../Kit/Field';
 import Select from '../Kit/Select';
-import useCurrencyOptions from '../Profile/useCurrencyOptions';
 import useSavePreference from './useSavePreference';
 
 const DisplaySettings = () => {

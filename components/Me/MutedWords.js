@@ -4,7 +4,8 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Word, WordPill} from '../../assets/css/MutedWords.styles';
+import {Label} from '../../assets/css/Kit/Controls.styles';
+import {WordPill} from '../../assets/css/MutedWords.styles';
 import useToast from '../../hooks/useToast';
 import {
   useMutedWordsQuery,
@@ -77,7 +78,7 @@ const WordList = ({words}) => {
           <Stack row wrap gap={2}>
             {words.map(word => (
               <WordPill key={word}>
-                <Word>{word}</Word>
+                <Label>{word}</Label>
                 <IconButton
                   icon="close"
                   size={18}

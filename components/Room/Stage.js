@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
@@ -29,6 +30,7 @@ import Celebration from './Celebration';
 import Chat from './Chat';
 import Composer from './Composer';
 import {itemOf, nextItem, openItem} from './lots';
+import RailButton from './RailButton';
 import RoomNotice from './RoomNotice';
 import useRoom from './useRoom';
 
@@ -56,9 +58,11 @@ const Stage = ({
   banners,
   pinned,
   rail,
+  onLots,
   onChoose,
   children,
 }) => {
+  const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const focused = useIsFocused();
   const photoUrl = usePhotoUrl();
@@ -109,7 +113,14 @@ const Stage = ({
                   onShowChat={setChatShown}
                 />
               </Talk>
-              <Rail>{rail}</Rail>
+              <Rail>
+                <RailButton
+                  icon="albums-outline"
+                  label={t('room.rail.lots')}
+                  onPress={onLots}
+                />
+                {rail}
+              </Rail>
             </Wings>
           </Floor>
         </Middle>

@@ -11,13 +11,13 @@ import {
   useCreateItemMutation,
   useEditItemMutation,
 } from '../../store/api/selling';
+import {typedAmount} from '../../utils/typedAmount';
 import Banner from '../Kit/Banner';
 import Screen from '../Kit/Screen';
 import ItemFields from './ItemFields';
 import SaveBar from './SaveBar';
 import usePhotoUploads from './usePhotoUploads';
 import useSave from './useSave';
-import {typedAmount} from './typedAmount';
 
 const FIRST_TIMER_SEC = 30;
 

@@ -1,11 +1,12 @@
 import {CATEGORIES} from '@dallal/rules/catalogue';
 import {LIMITS} from '@dallal/rules/limits';
-import {CURRENCIES, toDecimal, unitOf} from '@dallal/rules/money';
+import {toDecimal, unitOf} from '@dallal/rules/money';
 import {showAllows} from '@dallal/rules/shows';
 import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Half} from '../../assets/css/ShowEditor.styles';
 import {CATEGORY_LOOKS} from '../../constants/categories';
+import useCurrencyOptions from '../../hooks/useCurrencyOptions';
 import useFormat from '../../hooks/useFormat';
 import AmountField from '../Kit/AmountField';
 import Card from '../Kit/Card';
@@ -19,6 +20,7 @@ import PhotoField from './PhotoField';
 const ShowFields = ({control, uploads, show}) => {
   const {t} = useTranslation();
   const format = useFormat();
+  const currencies = useCurrencyOptions();
   const currency = useWatch({control, name: 'currency'});
   const {quickBids: stepsError} = useFormState({control}).errors;
   const fixed = act => Boolean(show) && !showAllows(show, act);
@@ -59,11 +61,7 @@ const ShowFields = ({control, uploads, show}) => {
           label={t('selling.show.currency')}
           hint={fixed('changeCurrency') && t('selling.show.currencyFixed')}
           disabled={fixed('changeCurrency')}
-          options={Object.keys(CURRENCIES).map(value => ({
-            value,
-            label: format.currency(value),
-            hint: value,
-          }))}
+          options={currencies}
         />
         <Field
           error={(stepsError?.root ?? stepsError)?.message}

@@ -4,7 +4,6 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Scroller} from '../../assets/css/Kit/Screen.styles';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useMe from '../../hooks/useMe';
 import useToast from '../../hooks/useToast';
@@ -12,6 +11,7 @@ import {
   useCreateShowMutation,
   useEditShowMutation,
 } from '../../store/api/selling';
+import {typedAmount} from '../../utils/typedAmount';
 import Screen from '../Kit/Screen';
 import EditorTabs from './EditorTabs';
 import SaveBar from './SaveBar';
@@ -19,7 +19,6 @@ import ShowFields from './ShowFields';
 import useCurrencyCheck from './useCurrencyCheck';
 import usePhotoUploads from './usePhotoUploads';
 import useSave from './useSave';
-import {typedAmount} from './typedAmount';
 
 const asTyped = show => ({
   title: show.title ?? '',
@@ -73,6 +72,8 @@ const ShowForm = ({title, show, onItems}) => {
   return (
     <Screen
       title={title}
+      tabs={<EditorTabs show={show} value="details" onLeave={toItems} />}
+      scroll
       footer={
         <SaveBar
           saving={saving}
@@ -89,10 +90,7 @@ const ShowForm = ({title, show, onItems}) => {
           ]}
         />
       }>
-      <EditorTabs show={show} value="details" onLeave={toItems} />
-      <Scroller $bottom={0}>
-        <ShowFields control={form.control} uploads={uploads} show={show} />
-      </Scroller>
+      <ShowFields control={form.control} uploads={uploads} show={show} />
     </Screen>
   );
 };

@@ -2,7 +2,6 @@ import {showAllows} from '@dallal/rules/shows';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useConnection} from '../../context/ConnectionContext';
-import useBroadcastPermission from '../../hooks/useBroadcastPermission';
 import useConfirm from '../../hooks/useConfirm';
 import useFormat from '../../hooks/useFormat';
 import useShareAction from '../../hooks/useShareAction';
@@ -13,6 +12,7 @@ import {
   useStartShowMutation,
 } from '../../store/api/selling';
 import useAttempt from './useAttempt';
+import useBroadcastPermission from './useBroadcastPermission';
 
 // Starting earlier than this is more likely a slip of the thumb than a plan.
 const EARLY_MS = 2 * 60 * 60 * 1000;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {SellerLink} from '../../assets/css/Won.styles';
+import {Link} from '../../assets/css/Kit/Controls.styles';
 import useFormat from '../../hooks/useFormat';
 import Avatar from '../Kit/Avatar';
 import Icon from '../Kit/Icon';
@@ -20,7 +20,7 @@ const SoldBy = ({seller}) => {
     );
   }
   return (
-    <SellerLink
+    <Link
       role="link"
       onPress={() =>
         navigation.navigate('SellerProfile', {sellerId: seller.id})
@@ -37,7 +37,7 @@ const SoldBy = ({seller}) => {
         ) : null}
       </Stack>
       <Icon name="chevron-forward" size={18} tone="muted" />
-    </SellerLink>
+    </Link>
   );
 };
 

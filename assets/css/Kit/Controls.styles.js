@@ -13,6 +13,13 @@ export const Label = styled(Text)`
   flex-shrink: 1;
 `;
 
+export const Link = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space(3)};
+  min-height: ${target};
+`;
+
 export const ButtonFrame = styled(Touchable)`
   ${thumbSized}
   flex-direction: row;
@@ -35,9 +42,10 @@ export const Disc = styled(Touchable)`
 export const ChipFrame = styled(Touchable)`
   ${thumbSized}
   flex-direction: row;
+  ${({$filling}) => $filling && 'flex-grow: 1; min-width: 26%;'}
   max-width: 100%;
-  gap: ${space(1.5)};
-  padding: ${space(1)} ${space(3.5)};
+  gap: ${({$filling}) => space($filling ? 1 : 1.5)};
+  padding: ${space(1)} ${({$filling}) => space($filling ? 2 : 3.5)};
   border-radius: ${radius('xl')};
   border-width: 1px;
   border-color: ${({$selected}) => color($selected ? 'brand' : 'outline')};
@@ -60,8 +68,17 @@ export const SegmentBar = styled.ScrollView.attrs({
 export const Segment = styled(Touchable)`
   ${centered}
   flex-grow: 1;
-  min-height: 48px;
+  min-height: ${({theme}) => Math.max(48, theme.size(46))}px;
   padding: ${space(1)} ${space(3)};
-  border-bottom-width: 3px;
-  border-bottom-color: ${({$selected}) => ($selected ? color('brand') : 'transparent')};
+`;
+
+export const SegmentMark = styled.View`
+  position: absolute;
+  right: ${space(4)};
+  bottom: 0;
+  left: ${space(4)};
+  height: 3px;
+  border-top-left-radius: 3px;
+  border-top-right-radius: 3px;
+  background-color: ${color('brand')};
 `;

@@ -43,11 +43,6 @@ const HostRoom = ({show}) => {
       rail={
         <>
           <RailButton
-            icon="albums-outline"
-            label={t('room.rail.lots')}
-            onPress={() => setSheet({name: 'lots'})}
-          />
-          <RailButton
             icon="people-outline"
             label={t('room.rail.bids')}
             onPress={() => setSheet({name: 'bids'})}
@@ -58,6 +53,7 @@ const HostRoom = ({show}) => {
           {share && <RailButton {...share} />}
         </>
       }
+      onLots={() => setSheet({name: 'lots'})}
       onChoose={setSheet}>
       <Rostrum
         show={show}

@@ -3,19 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {MainAction, SideAction} from '../../../assets/css/Room/Lot.styles';
 import {useServices} from '../../../context/ServicesContext';
+import useKeyboardOpen from '../../../hooks/useKeyboardOpen';
+import useResting from '../../../hooks/useResting';
 import {selectConnected, selectOpenId} from '../../../store/room/selectors';
 import Stack from '../../Kit/Stack';
 import Text from '../../Kit/Text';
 import Arrived from '../Arrived';
-import Countdown from '../Countdown';
-import LivePrice from '../LivePrice';
-import LotHeading from '../LotHeading';
 import {itemOf, nextItem} from '../lots';
+import OpenLot from '../OpenLot';
 import Standing from '../Standing';
 import UpNext from '../UpNext';
-import useKeyboardOpen from '../../../hooks/useKeyboardOpen';
 import useRequest from '../useRequest';
-import useResting from '../../../hooks/useResting';
 import useRoom from '../useRoom';
 import Callers from './Callers';
 import LastLot from './LastLot';
@@ -79,12 +77,7 @@ const Rostrum = ({show, onInspect, onAdd}) => {
   if (open) {
     return (
       <>
-        <LotHeading
-          item={open}
-          trailing={<Countdown />}
-          onPress={() => onInspect(open)}>
-          <LivePrice currency={show.currency} />
-        </LotHeading>
+        <OpenLot show={show} item={open} onPress={() => onInspect(open)} />
         <Lead connected={connected} />
         {actions({
           tone: 'live',

@@ -2,9 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import Button from '../../Kit/Button';
-import Countdown from '../Countdown';
-import LivePrice from '../LivePrice';
-import LotHeading from '../LotHeading';
+import OpenLot from '../OpenLot';
 import BidControls from './BidControls';
 import Position from './Position';
 import TypedBidSheet from './TypedBidSheet';
@@ -14,12 +12,7 @@ const Bidding = ({show, item, compact, onInspect}) => {
   const [typing, setTyping] = useState(false);
   return (
     <>
-      <LotHeading
-        item={item}
-        trailing={<Countdown />}
-        onPress={() => onInspect(item)}>
-        <LivePrice currency={show.currency} />
-      </LotHeading>
+      <OpenLot show={show} item={item} onPress={() => onInspect(item)} />
       <Position show={show} />
       {compact ? (
         <Button

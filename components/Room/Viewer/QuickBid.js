@@ -4,12 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Paddle} from '../../../assets/css/Room/Lot.styles';
 import {selectControls} from '../../../store/room/selectors';
+import {typedAmount} from '../../../utils/typedAmount';
 import PaddleFace from './PaddleFace';
 
 // A press can be reported a little after the finger has lifted.
 const LIFT_MS = 150;
 
-const shortStep = step => `+${groupDigits(step.replace(/\.?0*$/, ''))}`;
+const shortStep = step => `+${groupDigits(typedAmount(step))}`;
 
 /** One quick button. It holds its amount from the moment the finger comes down, and bids that. */
 const QuickBid = ({show, itemId, index, disabled, onBid}) => {

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import useKeyboardOpen from '../../../hooks/useKeyboardOpen';
+import useResting from '../../../hooks/useResting';
 import {selectOpenId} from '../../../store/room/selectors';
 import Arrived from '../Arrived';
 import {itemOf, nextItem} from '../lots';
 import RailButton from '../RailButton';
 import Stage from '../Stage';
 import StreamSignal from '../StreamSignal';
-import useKeyboardOpen from '../../../hooks/useKeyboardOpen';
-import useResting from '../../../hooks/useResting';
 import useRoom from '../useRoom';
 import useStream from '../useStream';
 import Announcer from './Announcer';
@@ -52,11 +52,6 @@ const ViewerRoom = ({show}) => {
       rail={
         <>
           <RailButton
-            icon="albums-outline"
-            label={t('room.rail.lots')}
-            onPress={() => setSheet({name: 'lots'})}
-          />
-          <RailButton
             icon="lock-closed-outline"
             label={t('room.rail.maximum')}
             disabled={!featured}
@@ -69,6 +64,7 @@ const ViewerRoom = ({show}) => {
           />
         </>
       }
+      onLots={() => setSheet({name: 'lots'})}
       onChoose={setSheet}>
       {open ? (
         <Bidding

@@ -1,5 +1,5 @@
 import {CURRENCIES} from '@dallal/rules/money';
-import useFormat from '../../hooks/useFormat';
+import useFormat from './useFormat';
 
 const useCurrencyOptions = () => {
   const format = useFormat();

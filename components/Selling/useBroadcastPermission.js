@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../context/ServicesContext';
-import useOfferSettings from './useOfferSettings';
+import {useServices} from '../../context/ServicesContext';
+import useOfferSettings from '../../hooks/useOfferSettings';
 
 /**
  * Gives `mayBroadcast()`, which asks for the camera and the microphone. When it
