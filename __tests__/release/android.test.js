@@ -117,3 +117,17 @@ test('an Android debug build loads the dev entry', () => {
     /jsMainModulePath = "dev\/phone\/index"/,
   );
 });
+
+test("Gradle takes notifee's core from the installed package", () => {
+  const [, repository] = readProjectFile('android/build.gradle').match(
+    /uri\("\$rootDir\/(.+)"\)/,
+  );
+  assert.match(
+    readProjectFile(
+      'android',
+      repository,
+      'app/notifee/core/maven-metadata.xml',
+    ),
+    /<version>/,
+  );
+});
