@@ -1,8 +1,12 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
+import {AppState} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useConnection} from '../context/ConnectionContext';
 import {api} from '../store/api/base';
+
+// The server announces a show's start and end, but not each viewer who comes or goes.
+const RECOUNT_MS = 30_000;
 
 // A pushed screen gains focus before the one under it loses it, so only the last one out leaves.
 let screensInLobby = 0;
@@ -24,7 +28,12 @@ const useLobby = () => {
       screensInLobby += 1;
       join();
       const stop = connection.on('connect', join);
+      const recount = setInterval(
+        () => AppState.currentState === 'active' && join(),
+        RECOUNT_MS,
+      );
       return () => {
+        clearInterval(recount);
         stop();
         screensInLobby -= 1;
         if (screensInLobby === 0) {
