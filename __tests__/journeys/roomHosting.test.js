@@ -64,7 +64,7 @@ test('the host reorders, skips and runs a lot again, then ends on Results', asyn
   await phone.button('Lots').click();
   await phone.tab('Finished (1)').click();
   await phone.button('Run Watch 1 again').click();
-  await expect(phone.text('Put back')).toBeVisible();
+  await expect(phone.text('Listed again')).toBeVisible();
   await phone.tab('To come (3)').click();
   await phone.button(/Watch 1/).click();
   await phone.button('Make it next').click();

@@ -20,16 +20,19 @@ const TIME_ZONES = {
 };
 
 const startTime = ({scheduledAt, currency}, locale) =>
-  new Date(scheduledAt).toLocaleString(locale, {
-    numberingSystem: 'latn',
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: TIME_ZONES[currency] ?? 'Asia/Riyadh',
-    timeZoneName: 'shortGeneric',
-  });
+  new Date(scheduledAt)
+    .toLocaleString(locale, {
+      numberingSystem: 'latn',
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZone: TIME_ZONES[currency] ?? 'Asia/Riyadh',
+      timeZoneName: 'shortGeneric',
+    })
+    // Arabic says “by Kuwait time”.
+    .replace(' توقيت', ' بتوقيت');
 
 /** The page behind a shared link: what a chat app previews, and a way into the app. */
 export const addSharePage = ({http, db, clock, settings}) => {
