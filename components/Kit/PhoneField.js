@@ -44,6 +44,7 @@ const PhoneField = props => {
         <Stack grow>
           <Input
             ltr
+            maxScale={1.6}
             inputMode="tel"
             autoComplete="tel"
             {...input}

@@ -23,7 +23,7 @@ const Row = ({
   return (
     <RowFrame as={props.onPress && Touchable} {...props}>
       {icon ? !isLargeText && <IconTile icon={icon} tone={tone} /> : leading}
-      <Stack grow gap={0}>
+      <Stack grow gap={isLargeText ? 1 : 0}>
         <Stack row wrap gap={1} justify="space-between">
           <Label
             weight="medium"

@@ -7,7 +7,7 @@ import RowGroup from './RowGroup';
 import useSavePreference from './useSavePreference';
 
 const KINDS = {
-  reminders: {icon: 'alarm-outline', tone: 'warning'},
+  reminders: {icon: 'notifications-outline', tone: 'warning'},
   following: {icon: 'heart-outline', tone: 'accent'},
   lots: {icon: 'star-outline', tone: 'brand'},
   wins: {icon: 'trophy-outline', tone: 'success'},

@@ -145,6 +145,7 @@ export const DockGround = styled.View`
 
 export const Dock = styled.View`
   ${column}
+  max-width: 840px;
   gap: ${space(2)};
   padding: ${space(3)} ${space(3)}
     ${({theme, $bottom}) => Math.max($bottom, theme.space(3))}px;

@@ -5,6 +5,7 @@ import {StepTag} from '../../../assets/css/Room/Lot.styles';
 import Text from '../../Kit/Text';
 
 const LONG_AMOUNT = 8;
+const FILLS_PADDLE = 10;
 
 const Step = props => (
   <Text ltr variant="label" weight="bold" maxScale={1.15} {...props} />
@@ -21,9 +22,11 @@ const PaddleFace = ({main, step, amount, action}) =>
         maxScale={1.1}>
         {action}
       </Label>
-      <StepTag>
-        <Step tone="onFill">{step}</Step>
-      </StepTag>
+      {amount?.length < FILLS_PADDLE && (
+        <StepTag>
+          <Step tone="onFill">{step}</Step>
+        </StepTag>
+      )}
     </>
   ) : (
     <>
