@@ -2,9 +2,9 @@ import useAlertPermission from './useAlertPermission';
 import useSavedSwitch from './useSavedSwitch';
 
 /** A saved switch that promises an alert, so it turns on only if one can arrive. */
-const useAlertSwitch = (saved, save) => {
+const useAlertSwitch = (saved, save, subject) => {
   const ensureAlerts = useAlertPermission();
-  const [on, choose] = useSavedSwitch(saved, save);
+  const [on, choose] = useSavedSwitch(saved, save, subject);
 
   const chooseIfAllowed = async next => {
     if (!next || (await ensureAlerts())) {

@@ -9,13 +9,14 @@ const CallStar = ({item, explained, ...props}) => {
   const {t} = useTranslation();
   const toast = useToast();
   const [setCall] = useSetCallMutation();
-  const [called, choose] = useAlertSwitch(Boolean(item.called), async on => {
+  const save = async on => {
     const outcome = await setCall({showId: item.showId, itemId: item.id, on});
     if (on && !explained && !outcome.error) {
       toast.success(t('kit.call.promise'));
     }
     return outcome;
-  });
+  };
+  const [called, choose] = useAlertSwitch(Boolean(item.called), save, item.id);
   const icon = called ? 'star' : 'star-outline';
 
   return explained ? (

@@ -16,6 +16,8 @@ const Photo = ({url, uri, full, size, fit = 'cover', label, style}) => {
     <Frame $size={size} $fit={fit} style={style} {...access}>
       {address && address !== broken ? (
         <Picture
+          // A phone would go on showing the last picture until the next has loaded.
+          key={address}
           source={{uri: address}}
           resizeMode={fit}
           onError={() => setBroken(address)}
