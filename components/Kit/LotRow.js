@@ -3,7 +3,8 @@ import {View} from 'react-native';
 import {Label} from '../../assets/css/Kit/Controls.styles';
 import {LotBody, LotFrame} from '../../assets/css/Kit/Lot.styles';
 import useFormat from '../../hooks/useFormat';
-import {isUndecided, priceOf} from '../../utils/lots';
+import useLotPrice from '../../hooks/useLotPrice';
+import {isUndecided} from '../../utils/lots';
 import Badge from './Badge';
 import LotStatus from './LotStatus';
 import Photo from './Photo';
@@ -23,9 +24,25 @@ const MaximumBadge = ({amount, currency}) => {
   );
 };
 
+const PriceLine = ({item, currency}) => {
+  const {amount, label} = useLotPrice(item);
+  return (
+    <Stack row wrap gap={1}>
+      <Text variant="caption" tone="muted" maxScale={1.4}>
+        {label}
+      </Text>
+      <Price
+        variant="label"
+        maxScale={1.4}
+        amount={amount}
+        currency={currency}
+      />
+    </Stack>
+  );
+};
+
 const LotRow = ({item, caption, currency, onPress, trailing, style}) => {
   const {t} = useTranslation();
-  const {amount, labelKey} = priceOf(item);
 
   return (
     <LotFrame style={style}>
@@ -45,17 +62,7 @@ const LotRow = ({item, caption, currency, onPress, trailing, style}) => {
           <Text variant="label" weight="semibold" numberOfLines={2}>
             {item.title}
           </Text>
-          <Stack row wrap gap={1}>
-            <Text variant="caption" tone="muted" maxScale={1.4}>
-              {t(labelKey)}
-            </Text>
-            <Price
-              variant="label"
-              maxScale={1.4}
-              amount={amount}
-              currency={currency}
-            />
-          </Stack>
+          <PriceLine item={item} currency={currency} />
           {item.myMaximum && isUndecided(item) && (
             <MaximumBadge amount={item.myMaximum} currency={currency} />
           )}

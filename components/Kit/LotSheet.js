@@ -2,7 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Gallery, Outlined} from '../../assets/css/Kit/Lot.styles';
 import useFormat from '../../hooks/useFormat';
-import {isUndecided, priceOf} from '../../utils/lots';
+import useLotPrice from '../../hooks/useLotPrice';
+import {isUndecided} from '../../utils/lots';
 import Badge from './Badge';
 import Button from './Button';
 import CallStar from './CallStar';
@@ -13,11 +14,26 @@ import Sheet from './Sheet';
 import Stack from './Stack';
 import Text from './Text';
 
-const LotSheet = ({show, item, planning, onClose}) => {
+const LotFigures = ({item, currency, maximum}) => {
   const {t} = useTranslation();
   const format = useFormat();
+  const {amount, label} = useLotPrice(item);
+  return (
+    <Figures
+      figures={[
+        {label, value: format.money(amount, currency)},
+        maximum && {
+          label: t('kit.maximum.field'),
+          value: format.money(maximum, currency),
+        },
+      ]}
+    />
+  );
+};
+
+const LotSheet = ({show, item, planning, onClose}) => {
+  const {t} = useTranslation();
   const [editing, setEditing] = useState(false);
-  const {amount, labelKey} = priceOf(item);
   const pending = item.status === 'pending';
   const biddable = planning && isUndecided(item);
 
@@ -46,15 +62,10 @@ const LotSheet = ({show, item, planning, onClose}) => {
       {pending && item.reserve !== 'none' && (
         <Badge icon="shield-outline" label={t('kit.lot.hasReserve')} />
       )}
-      <Figures
-        figures={[
-          {label: t(labelKey), value: format.money(amount, show.currency)},
-          biddable &&
-            item.myMaximum && {
-              label: t('kit.maximum.field'),
-              value: format.money(item.myMaximum, show.currency),
-            },
-        ]}
+      <LotFigures
+        item={item}
+        currency={show.currency}
+        maximum={biddable && item.myMaximum}
       />
       {biddable && pending && (
         <Outlined>

@@ -1,6 +1,6 @@
 import {NavigationContext} from '@react-navigation/native';
 import {configureStore} from '@reduxjs/toolkit';
-import {act, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -123,9 +123,23 @@ test('a new price redraws the price, the count and the quick bids, and no more',
     '2 bids',
     '+10',
     '130.000',
-    '+5',
     'Bid 125.000 KWD',
+    '+5',
   ]);
+});
+
+test("the list of lots follows the open lot's price, and redraws no row for it", async () => {
+  await hear(lotState(1, {closesAt, bidCount: 0, leaderId: null}));
+  fireEvent.press(screen.getByRole('button', {name: 'Lots'}));
+  await wait(200);
+  expect(screen.queryByText('Current price')).toBeNull();
+
+  const drawn = await drawnBy(() =>
+    hear(lotState(2, {closesAt, price: '120.000', bidCount: 2})),
+  );
+  expect(drawn.slice(-2)).toEqual(['Current price', '120.000 KWD']);
+  expect(drawn).not.toContain(SHOW.items[0].title);
+  expect(drawn).not.toContain('Start price');
 });
 
 test('prices that arrive within one frame draw only the last', async () => {
