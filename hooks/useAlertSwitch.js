@@ -1,10 +1,33 @@
+import {useTranslation} from 'react-i18next';
 import useAlertPermission from './useAlertPermission';
+import useMe from './useMe';
 import useSavedSwitch from './useSavedSwitch';
+import useToast from './useToast';
 
-/** A saved switch that promises an alert, so it turns on only if one can arrive. */
-const useAlertSwitch = (saved, save, subject) => {
+/**
+ * A saved switch that promises an alert, so it turns on only if the phone can show one.
+ * Once on, it calls `onPromised`, or says that this `kind` is turned off in Settings.
+ */
+const useAlertSwitch = ({kind, saved, save, subject, onPromised}) => {
+  const {t} = useTranslation();
+  const {alerts} = useMe();
+  const toast = useToast();
   const ensureAlerts = useAlertPermission();
-  const [on, choose] = useSavedSwitch(saved, save, subject);
+
+  const saveAndTell = async next => {
+    const outcome = await save(next);
+    if (!next || outcome.error) {
+      return outcome;
+    }
+    if (alerts[kind]) {
+      onPromised();
+    } else {
+      const name = t(`me.alerts.${kind}.title`);
+      toast.info(t('shell.alertsSilenced', {name}));
+    }
+    return outcome;
+  };
+  const [on, choose] = useSavedSwitch(saved, saveAndTell, subject);
 
   const chooseIfAllowed = async next => {
     if (!next || (await ensureAlerts())) {

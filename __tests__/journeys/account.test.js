@@ -181,6 +181,11 @@ test("the phone's own reminder follows the show's time and the switch, and says 
   await openSettings(phone);
   await phone.role('switch', /Show reminders/).click();
   await expect.poll(minutesOff(moved)).toEqual([]);
+  await phone.openLink(links.show(show.id));
+  await phone.button('Reminder set').click();
+  await phone.button('Remind me').click();
+  await expect(phone.text(/turn on “Show reminders”/)).toBeVisible();
+  await phone.button('Back').click();
   await phone.role('switch', /Show reminders/).click();
   await expect.poll(minutesOff(moved)).toEqual([0]);
 

@@ -8,12 +8,11 @@ const RemindButton = ({show}) => {
   const {t} = useTranslation();
   const [setReminder] = useSetReminderMutation();
   const offerAlarms = useOfferAlarms();
-  const [reminded, choose] = useAlertSwitch(show.reminded, async on => {
-    const outcome = await setReminder({showId: show.id, on});
-    if (on && !outcome.error) {
-      offerAlarms();
-    }
-    return outcome;
+  const [reminded, choose] = useAlertSwitch({
+    kind: 'reminders',
+    saved: show.reminded,
+    save: on => setReminder({showId: show.id, on}),
+    onPromised: offerAlarms,
   });
 
   return reminded ? (

@@ -9,14 +9,13 @@ const CallStar = ({item, explained, ...props}) => {
   const {t} = useTranslation();
   const toast = useToast();
   const [setCall] = useSetCallMutation();
-  const save = async on => {
-    const outcome = await setCall({showId: item.showId, itemId: item.id, on});
-    if (on && !explained && !outcome.error) {
-      toast.success(t('kit.call.promise'));
-    }
-    return outcome;
-  };
-  const [called, choose] = useAlertSwitch(Boolean(item.called), save, item.id);
+  const [called, choose] = useAlertSwitch({
+    kind: 'lots',
+    subject: item.id,
+    saved: Boolean(item.called),
+    save: on => setCall({showId: item.showId, itemId: item.id, on}),
+    onPromised: () => !explained && toast.success(t('kit.call.promise')),
+  });
   const icon = called ? 'star' : 'star-outline';
 
   return explained ? (
