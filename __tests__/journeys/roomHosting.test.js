@@ -34,7 +34,7 @@ test('the host removes a message, mutes its author and unmutes them from another
   await expect(buyer.paddle).toBeEnabled();
 });
 
-test('voiding a bidder gives the lead back, and the room is told', async () => {
+test('voiding a bidder gives the lead back and the room is told, but an offline host is shown no leader', async () => {
   const {salem, noor, rival, phoneOf} = await stageRoom(app, {timerSec: null});
   const [seller, buyer] = [await phoneOf(salem), await phoneOf(noor)];
   await buyer.paddle.click();
@@ -52,6 +52,9 @@ test('voiding a bidder gives the lead back, and the room is told', async () => {
   await expect(buyer.text("You're winning")).toBeVisible();
   await expect(seller.price).toHaveText('100.000 KWD');
   await expect(seller.button(/9,000.000/)).toBeHidden();
+
+  await seller.goOffline();
+  await expect(seller.text('Price may have changed')).toBeVisible();
 });
 
 test('the host reorders, skips and runs a lot again, then ends on Results', async () => {

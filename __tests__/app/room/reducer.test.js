@@ -61,6 +61,11 @@ test('skipping a waiting lot leaves the open one on the block', () => {
   expect(room.results.b.status).toBe('skipped');
 });
 
+test('a winner who has deleted their account is marked, to be named in the reader’s language', () => {
+  const results = [sale(1, {winnerDeleted: true})];
+  expect(after(snapshot({results})).lot.leaderDeleted).toBe(true);
+});
+
 test('an accepted bid is held until the price shows it', () => {
   const steps = [lotState(1), bidSent(BID), bidAccepted(BID)];
   expect(after(...steps).ownBids.a.phase).toBe('accepted');
