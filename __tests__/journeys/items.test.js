@@ -144,7 +144,7 @@ test('saving waits for up to 8 photos, which can be moved and removed meanwhile'
   await phone.button(/^Photo 2/).click();
   await phone.button('Remove photo').click();
   await phone.button('Save item').click();
-  await expect(phone.text(/as soon as the photos are up/)).toBeVisible();
+  await expect(phone.text(/as soon as the photos have uploaded/)).toBeVisible();
   assert.deepEqual(await stored(), []);
 
   release();

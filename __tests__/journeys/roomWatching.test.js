@@ -46,7 +46,7 @@ test('a buyer who stars a lot is called for it, and the host sees them waiting',
   const {salem, noor, open, close, phoneOf} = await stageRoom(app);
   const [seller, buyer] = [await phoneOf(salem), await phoneOf(noor)];
   await buyer.button('Lots').click();
-  await buyer.role('switch', 'Call me for Watch 2').click();
+  await buyer.role('switch', 'Alert me for Watch 2').click();
   await seller.button('Lots').click();
   await expect(seller.text('Lot 2 · 1 waiting')).toBeVisible();
   await buyer.button('Close').click();
