@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../context/ServicesContext';
-import usePhotoUrl from './usePhotoUrl';
+import useServerAddress from './useServerAddress';
 import useToast from './useToast';
 
 /** The icon, label and handler that share a show. A draft has none. */
 const useShareAction = show => {
   const {t} = useTranslation();
   const {links} = useServices();
-  const addressOf = usePhotoUrl();
+  const addressOf = useServerAddress();
   const toast = useToast();
 
   const onPress = async () => {

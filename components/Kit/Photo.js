@@ -1,13 +1,13 @@
 import {thumbnailOf} from '@dallal/rules/photos';
 import {useState} from 'react';
 import {Frame, Picture} from '../../assets/css/Kit/Photo.styles';
-import usePhotoUrl from '../../hooks/usePhotoUrl';
+import useServerAddress from '../../hooks/useServerAddress';
 import Icon from './Icon';
 
 const Photo = ({url, uri, full, size, fit = 'cover', label, style}) => {
-  const photoUrl = usePhotoUrl();
+  const addressOf = useServerAddress();
   const [broken, setBroken] = useState(null);
-  const address = uri ?? (url && photoUrl(full ? url : thumbnailOf(url)));
+  const address = uri ?? (url && addressOf(full ? url : thumbnailOf(url)));
   const access = label
     ? {accessible: true, role: 'img', 'aria-label': label}
     : {'aria-hidden': true};

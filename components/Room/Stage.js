@@ -22,7 +22,7 @@ import {
   Talk,
   Wings,
 } from '../../assets/css/Room/LiveRoom.styles';
-import usePhotoUrl from '../../hooks/usePhotoUrl';
+import useServerAddress from '../../hooks/useServerAddress';
 import {selectWonId} from '../../store/room/selectors';
 import OfflineBanner from '../Kit/OfflineBanner';
 import PhotoPager from '../Kit/PhotoPager';
@@ -65,7 +65,7 @@ const Stage = ({
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const focused = useIsFocused();
-  const photoUrl = usePhotoUrl();
+  const addressOf = useServerAddress();
   const {id, label, urls} = usePictures(show);
   const [chatShown, setChatShown] = useState(true);
   const playing = video.state === 'live';
@@ -77,7 +77,7 @@ const Stage = ({
       <Cover aria-hidden>
         {playing && <video.stream.View />}
         {pictured && (
-          <Backdrop blurRadius={30} source={{uri: photoUrl(urls[0])}} />
+          <Backdrop blurRadius={30} source={{uri: addressOf(urls[0])}} />
         )}
       </Cover>
       <Front behavior="padding" keyboardVerticalOffset={-bottom}>

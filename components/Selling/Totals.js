@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Figure, Meter, MeterFill} from '../../assets/css/Results.styles';
 import {useServices} from '../../context/ServicesContext';
-import usePhotoUrl from '../../hooks/usePhotoUrl';
+import useServerAddress from '../../hooks/useServerAddress';
 import useToast from '../../hooks/useToast';
 import {useExportResultsMutation} from '../../store/api/selling';
 import Button from '../Kit/Button';
@@ -14,7 +14,7 @@ import useAttempt from './useAttempt';
 const Totals = ({showId, totals}) => {
   const {t} = useTranslation();
   const {links} = useServices();
-  const addressOf = usePhotoUrl();
+  const addressOf = useServerAddress();
   const toast = useToast();
   const {attempt, running} = useAttempt();
   const [exportResults] = useExportResultsMutation();

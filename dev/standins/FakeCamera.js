@@ -1,12 +1,12 @@
 import {Image, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import usePhotoUrl from '../../hooks/usePhotoUrl';
+import useServerAddress from '../../hooks/useServerAddress';
 
 /** Looks like a camera held on the lot: its first photo, over a blur of itself. */
 const FakeCamera = ({show}) => {
-  const photoUrl = usePhotoUrl();
+  const addressOf = useServerAddress();
   const lotPhoto = useSelector(({room}) => room.details?.photoUrls[0]);
-  const source = {uri: photoUrl(lotPhoto ?? show.posterUrl)};
+  const source = {uri: addressOf(lotPhoto ?? show.posterUrl)};
   return (
     <View style={StyleSheet.absoluteFill}>
       <Image

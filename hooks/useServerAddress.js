@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 import {useServices} from '../context/ServicesContext';
 
 /** Turns a path on the server into an address. Anything else passes through. */
-const usePhotoUrl = () => {
+const useServerAddress = () => {
   const {serverUrl} = useServices();
   return useCallback(
     path => (path?.startsWith('/') ? serverUrl + path : path),
@@ -10,4 +10,4 @@ const usePhotoUrl = () => {
   );
 };
 
-export default usePhotoUrl;
+export default useServerAddress;
