@@ -2,7 +2,7 @@ import path from 'node:path';
 import * as field from '@dallal/rules/fields';
 import {z} from 'zod';
 
-const list = (entry, fallback = []) =>
+const list = entry =>
   z
     .string()
     .transform(text =>
@@ -12,11 +12,8 @@ const list = (entry, fallback = []) =>
         .filter(Boolean),
     )
     .pipe(z.array(entry))
-    .default(fallback);
+    .default([]);
 const port = z.coerce.number().int().min(0).max(65535);
-
-// The server listens on loopback by default, so that is where its TLS proxy is.
-const LOOPBACK = ['127.0.0.1', '::1'];
 
 const ESCAPING = 'with any / ? # in the password written as %2F %3F %23';
 
@@ -54,7 +51,7 @@ const SETTINGS = {
     'e-mail addresses or international phone numbers, separated by commas',
   ],
   TRUSTED_PROXIES: [
-    list(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]), LOOPBACK),
+    list(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
     'IP addresses or ranges, separated by commas',
   ],
   LOG_LEVEL: [

@@ -149,9 +149,9 @@ test('with no SmsSender only e-mail is offered, and a failed send can be retried
   assert.equal((await ask('retry@example.com', {}, bare)).status, 200);
 });
 
-test('a network address gets 600 codes an hour, and a forwarded one is believed only from a trusted proxy, by default a local one', async t => {
-  const direct = await beside({environment: {TRUSTED_PROXIES: '127.0.0.2'}});
-  t.after(direct.stop);
+test('a network address gets 600 codes an hour, and a forwarded one is believed only from a named proxy', async t => {
+  const proxied = await beside({environment: {TRUSTED_PROXIES: '127.0.0.1'}});
+  t.after(proxied.stop);
   const askForwarded = async (on, identifier, address = '127.0.0.9') =>
     (
       await on.http.inject({
@@ -161,18 +161,18 @@ test('a network address gets 600 codes an hour, and a forwarded one is believed 
         body: {identifier},
       })
     ).statusCode;
-  await askForwarded(server, 'six@example.com', '::1');
+  await askForwarded(proxied, 'six@example.com', '::1');
   await server.db.rows(
     "UPDATE quotas SET points = $1 WHERE key LIKE 'address:%'",
     [LIMITS.codesPerAddressPerHour - 1],
   );
-  assert.equal(await askForwarded(direct, 'n600@example.com'), 200);
-  assert.equal(await askForwarded(direct, 'n601@example.com'), 429);
-  assert.equal(await askForwarded(server, 'n602@example.com'), 200);
+  assert.equal(await askForwarded(server, 'n600@example.com'), 200);
+  assert.equal(await askForwarded(server, 'n601@example.com'), 429);
+  assert.equal(await askForwarded(proxied, 'n602@example.com'), 200);
   assert.deepEqual(
     [
-      await askForwarded(server, 'six600@example.com', '::2'),
-      await askForwarded(server, 'six601@example.com', '::3'),
+      await askForwarded(proxied, 'six600@example.com', '::2'),
+      await askForwarded(proxied, 'six601@example.com', '::3'),
     ],
     [200, 429],
     'an IPv6 /64 is one address',
