@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {Refusal, refuse as refuseInGeneral} from '../core/refusal.js';
+import {Refusal} from '../core/refusal.js';
 import * as bidders from './bidders.js';
 import {createDirectory} from './directory.js';
 import {createLotActs} from './lots.js';
@@ -76,7 +76,7 @@ export const createEngine = ({
       requireRunning();
       const {showId, sellerId} = await directory.find(payload);
       if (user && !byAnyone && user.id !== sellerId) {
-        throw refuseInGeneral('forbidden');
+        throw refuse('forbidden');
       }
       await queues.add(showId, {
         kind: 'act',

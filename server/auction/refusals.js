@@ -1,8 +1,4 @@
-import {
-  invalidFields,
-  refusalsFrom,
-  refuse as refuseInGeneral,
-} from '../core/refusal.js';
+import {invalidFields, refusalsFrom} from '../core/refusal.js';
 
 const REFUSALS = {
   bidding_closed: [409, 'Bidding closed'],
@@ -34,7 +30,5 @@ export const showRefusal = ({status}) => {
   if (status === 'scheduled' || status === 'live') {
     return undefined;
   }
-  return status === 'draft'
-    ? refuseInGeneral('not_found')
-    : refuse('bidding_closed');
+  return status === 'draft' ? refuse('not_found') : refuse('bidding_closed');
 };

@@ -9,6 +9,7 @@ const HANDSHAKES_IN_A_TURN = 2;
 const OK = {ok: true};
 
 export const userRoom = userId => `user:${userId}`;
+export const showRoom = showId => `show:${showId}`;
 
 /** Socket.IO, with one door for events: each is rate-limited, checked and acknowledged, whatever it holds. */
 export const createSockets = ({http, clock, log}) => {

@@ -6,11 +6,7 @@ import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
 import {createBatchQueue} from '../core/batches.js';
 import {createRateLimit} from '../core/rate.js';
-import {
-  found,
-  refuse as refuseInGeneral,
-  requireProfile,
-} from '../core/refusal.js';
+import {found, requireProfile} from '../core/refusal.js';
 import {refuse} from './refusals.js';
 
 const MOST_IN_A_BATCH = 200;
@@ -55,7 +51,7 @@ export const addChat = ({db, sockets}, {onPosted, onRemoved}) => {
 
   const refusalOf = (show, {userId, text}) => {
     if (!show) {
-      return refuseInGeneral('not_found');
+      return refuse('not_found');
     }
     if (show.status !== 'live') {
       return refuse('show_not_live');
@@ -122,10 +118,10 @@ export const addChat = ({db, sockets}, {onPosted, onRemoved}) => {
     ({showId, text}, {user, arrivedAt}) => {
       requireProfile(user);
       if (queue.size() >= MOST_WAITING) {
-        throw refuseInGeneral('unavailable');
+        throw refuse('unavailable');
       }
       if (!roomTakes(showId, arrivedAt)) {
-        throw refuseInGeneral('rate_limited');
+        throw refuse('rate_limited');
       }
       return queue.add({
         showId,
@@ -147,7 +143,7 @@ export const addChat = ({db, sockets}, {onPosted, onRemoved}) => {
         ),
       );
       if (sellerId !== user.id) {
-        throw refuseInGeneral('forbidden');
+        throw refuse('forbidden');
       }
       await removeMessage(messageId);
     },

@@ -2,9 +2,10 @@ import {id} from '@dallal/rules/fields';
 import {LIMITS} from '@dallal/rules/limits';
 import {z} from 'zod';
 import {found, refuse} from '../core/refusal.js';
+import {showRoom} from '../core/sockets.js';
 import {openLocalRoom} from './localRoom.js';
 
-const PREFIX = 'show:';
+const PREFIX = showRoom('');
 
 const showIdsOf = socket =>
   [...socket.rooms]
@@ -32,7 +33,7 @@ export const addMembership = (core, {rooms, presence}) => {
 
   const leave = (socket, showId) => {
     const room = rooms.get(showId);
-    socket.leave(PREFIX + showId);
+    socket.leave(showRoom(showId));
     if (room?.leave(socket)) {
       if (room.isEmpty()) {
         close(room);
@@ -49,7 +50,7 @@ export const addMembership = (core, {rooms, presence}) => {
       rooms.set(showId, openLocalRoom(core, showId));
     }
     const room = rooms.get(showId);
-    socket.join(PREFIX + showId);
+    socket.join(showRoom(showId));
     try {
       found(await room.join(socket));
     } catch (error) {

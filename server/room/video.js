@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {found} from '../core/refusal.js';
 import {byId} from '../core/shapes.js';
+import {showRoom} from '../core/sockets.js';
 import {refuse} from './refusals.js';
 
 const VideoCredentials = z.object({
@@ -30,7 +31,7 @@ export const addVideoCredentials = ({http, db}, {videoIssuer}) =>
       if (status !== 'live') {
         throw refuse('show_not_live');
       }
-      const roomName = `show:${params.id}`;
+      const roomName = showRoom(params.id);
       const role = sellerId === user.id ? 'publisher' : 'subscriber';
       const credentials =
         (await videoIssuer?.issue({roomName, role, userId: user.id})) ?? null;

@@ -1,3 +1,5 @@
+import {showRoom} from '../core/sockets.js';
+
 const SLICE = 500;
 const VIEWERS_A_TURN = 5;
 const TURN_MS = 100;
@@ -19,7 +21,7 @@ const createRoomNotice = ({sockets: {io}, peers, clock, onStop}) => {
   };
   const tellHere = showId => {
     io.sockets.adapter.rooms
-      .get(`show:${showId}`)
+      .get(showRoom(showId))
       ?.forEach(socketId => untold.add(socketId));
     cancelTurn ??= clock.after(TURN_MS, takeTurn);
   };
