@@ -96,11 +96,13 @@ export const Floor = styled(Layer)`
 export const Wings = styled(Layer)`
   flex: 1;
   flex-direction: row;
+  justify-content: space-between;
   gap: ${space(2)};
 `;
 
 export const Talk = styled(Layer)`
   flex: 1;
+  max-width: ${size(320)};
   justify-content: flex-end;
   gap: ${space(1.5)};
 `;
