@@ -6,6 +6,7 @@ const UNTRANSPILED = [
   '@gorhom',
   '@notifee',
   '@sayem314',
+  '@shopify',
   '@reduxjs',
   'immer',
   'nanoid',
@@ -18,7 +19,10 @@ const project = platform => ({
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   testMatch: ['<rootDir>/__tests__/app/**/*.test.js'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/__tests__/app/modalDismissal.js'],
   transform: {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

@@ -203,6 +203,17 @@ test('items are reordered, copied and deleted, and show how many buyers wait', a
   const order = expect.poll(async () =>
     (await stored()).map(item => item.title.at(-1)).join(''),
   );
+  // Recycled rows are placed by position, whatever their order in the page.
+  const shown = expect.poll(() =>
+    phone.text(/^Watch \d$/).evaluateAll(titles =>
+      titles
+        .sort(
+          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+        )
+        .map(title => title.textContent.at(-1))
+        .join(''),
+    ),
+  );
   const choose = async (title, action) => {
     await phone.button(`Options for ${title}`).click();
     await phone.button(action).click();
@@ -218,7 +229,7 @@ test('items are reordered, copied and deleted, and show how many buyers wait', a
   await choose('Watch 4', 'Move to another place');
   await phone.button('To the top').click();
   await expect(phone.text(/couldn't reach Dallal/)).toBeVisible();
-  await expect(phone.text(/^Watch \d$/)).toHaveText([/2/, /3/, /1/, /4/]);
+  await shown.toBe('2314');
   await phone.goOnline();
 
   await choose('Watch 4', 'Move to another place');

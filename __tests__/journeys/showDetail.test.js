@@ -136,7 +136,7 @@ test('a starred lot calls the buyer to the room when it opens', async () => {
     items: [{}, {title: 'Moon phase'}],
   });
 
-  await phone.role('switch', 'Call me for Moon phase').click();
+  await phone.role('switch', 'Alert me for Moon phase').click();
   await phone.role('checkbox', 'My picks (1)').click();
   await expect(phone.text('Watch 1')).toBeHidden();
   assert.deepEqual(
@@ -228,16 +228,52 @@ test('a maximum that reaches the server late is not kept', async () => {
   assert.equal((await stored()).items[0].myMaximum, '180.000');
 });
 
+const FAR = 1_000_000;
+
+// The ends of a list cannot be overshot, but one moves as its rows are measured.
+const scrollTo = async (phone, end, distance) => {
+  await phone.page.mouse.move(200, 400);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, distance);
+    await expect(phone.text(end)).toBeInViewport({timeout: 500});
+  }).toPass({timeout: 30_000});
+};
+
 test('a show of 500 lots draws only those near the screen', async () => {
   const items = Array.from({length: LIMITS.items}, () => ({}));
   const {phone} = await visitShow('Adel', {items});
   const stars = phone.page.getByRole('switch');
 
-  await phone.page.mouse.move(200, 400);
-  await until(async () => {
-    await phone.page.mouse.wheel(0, 600);
-    return phone.text('Watch 100').count();
+  await scrollTo(phone, 'Watch 500', FAR);
+  assert.ok((await stars.count()) < 40);
+  await scrollTo(phone, 'Evening watches', -FAR);
+  await expect(phone.text('Watch 1')).toBeVisible();
+});
+
+test('a star that is still being saved stays with its lot when the row is reused', async () => {
+  const items = Array.from({length: 60}, () => ({}));
+  const {phone, stored} = await visitShow('Hamad', {items});
+  const lit = phone.page.getByRole('switch', {checked: true});
+  let held = true;
+  await phone.page.route('**/call', async route => {
+    await until(() => !held);
+    await route.continue();
   });
 
-  assert.ok((await stars.count()) < 80);
+  await phone.role('switch', 'Alert me for Watch 1').click();
+  await expect(lit).toHaveCount(1);
+  await scrollTo(phone, 'Watch 60', FAR);
+  await expect(phone.text('Watch 1')).toHaveCount(0);
+  await expect(lit).toHaveCount(0);
+  await phone.role('switch', 'Alert me for Watch 60').click();
+  held = false;
+
+  await expect
+    .poll(async () =>
+      (await stored()).items
+        .filter(item => item.called)
+        .map(item => item.title),
+    )
+    .toEqual(['Watch 1', 'Watch 60']);
+  await expect(lit).toHaveCount(1);
 });

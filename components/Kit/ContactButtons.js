@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRecyclingState} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {EvenButton} from '../../assets/css/Kit/EvenButton.styles';
 import {useServices} from '../../context/ServicesContext';
@@ -14,7 +14,7 @@ const ContactButtons = ({person, message}) => {
   const {links} = useServices();
   const format = useFormat();
   const toast = useToast();
-  const [choosing, setChoosing] = useState(false);
+  const [choosing, setChoosing] = useRecyclingState(false, [person.id]);
   const {displayName: name, phone, contactEmail} = person;
 
   if (!phone) {

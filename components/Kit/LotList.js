@@ -1,16 +1,12 @@
 import {memo, useCallback, useState} from 'react';
-import {FlatList} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {
-  ListHead,
-  listContent,
-  lotSpacing,
-} from '../../assets/css/Kit/States.styles';
+import {ListHead, lotSpacing} from '../../assets/css/Kit/States.styles';
 import useMe from '../../hooks/useMe';
 import {canPlanBids} from '../../utils/lots';
 import CallStar from './CallStar';
 import LotRow from './LotRow';
 import LotSheet from './LotSheet';
+import RecycledList from './RecycledList';
 
 const Entry = memo(({item, planning, onOpen, ...row}) => (
   <LotRow
@@ -30,7 +26,6 @@ const LotList = ({
   header,
   ...props
 }) => {
-  const theme = useTheme();
   const planning = canPlanBids(show, useMe());
   const [shownId, setShownId] = useState(openId);
   const shown = show.items.find(({id}) => id === shownId);
@@ -49,17 +44,10 @@ const LotList = ({
 
   return (
     <>
-      <FlatList
+      <RecycledList
         data={items}
         renderItem={renderItem}
-        initialNumToRender={8}
-        // Small batches, a frame apart, fill as fast as large ones and never hold up a tap.
-        maxToRenderPerBatch={2}
-        updateCellsBatchingPeriod={16}
-        windowSize={7}
-        contentContainerStyle={listContent(theme, 0)}
         ListHeaderComponent={header ? <ListHead>{header}</ListHead> : null}
-        keyboardShouldPersistTaps="handled"
         {...props}
       />
       {shown && (

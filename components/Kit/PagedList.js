@@ -15,6 +15,7 @@ import {rowsOf} from '../../utils/pages';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import ErrorState from './ErrorState';
+import RecycledList from './RecycledList';
 import SkeletonList from './SkeletonList';
 import Stack from './Stack';
 import Text from './Text';
@@ -62,12 +63,22 @@ const ListEnd = ({query}) => {
   );
 };
 
-const PagedList = ({query, renderItem, empty, header, grid, ...props}) => {
+/** The rows of a paged query. `recycled` is for one column of rows that suit a RecycledList. */
+const PagedList = ({
+  query,
+  renderItem,
+  empty,
+  header,
+  grid,
+  recycled,
+  ...props
+}) => {
   const theme = useTheme();
   const bottom = useBottomClearance();
   const refreshControl = usePullToRefresh(query.refetch);
   const rows = useMemo(() => rowsOf(query.currentData), [query.currentData]);
   const columns = grid ? theme.columns : 1;
+  const List = recycled ? RecycledList : FlatList;
 
   const loadNextPage = () => {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -76,7 +87,7 @@ const PagedList = ({query, renderItem, empty, header, grid, ...props}) => {
   };
 
   return (
-    <FlatList
+    <List
       // A FlatList cannot change its number of columns.
       key={columns}
       data={rows}

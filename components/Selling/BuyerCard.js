@@ -1,6 +1,8 @@
-import {memo, useState} from 'react';
+import {useRecyclingState} from '@shopify/flash-list';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LineTitle} from '../../assets/css/Results.styles';
+import {SALE_STAGE_LOOKS} from '../../constants/saleStages';
 import Badge from '../Kit/Badge';
 import Button from '../Kit/Button';
 import Card from '../Kit/Card';
@@ -13,7 +15,7 @@ import SettleSheet from './SettleSheet';
 
 const BuyerCard = ({show, row: {buyer, items, total}}) => {
   const {t} = useTranslation();
-  const [settling, setSettling] = useState(null);
+  const [settling, setSettling] = useRecyclingState(null, [buyer.id]);
   const unsettled = items.filter(item => !item.completedAt);
 
   return (
@@ -37,8 +39,7 @@ const BuyerCard = ({show, row: {buyer, items, total}}) => {
             </Text>
             {item.completedAt && (
               <Badge
-                icon="checkmark-done"
-                tone="success"
+                {...SALE_STAGE_LOOKS.completed}
                 label={t('selling.results.completed')}
               />
             )}

@@ -2,7 +2,6 @@ import {LIMITS} from '@dallal/rules/limits';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {
   Toolbar,
@@ -15,6 +14,7 @@ import {findItems} from '../../utils/findItems';
 import Button from '../Kit/Button';
 import EmptyState from '../Kit/EmptyState';
 import ItemFinder from '../Kit/ItemFinder';
+import RecycledList from '../Kit/RecycledList';
 import ItemCard from './ItemCard';
 import ItemOptions from './ItemOptions';
 
@@ -72,11 +72,8 @@ const ItemList = ({show, editable, onRefresh}) => {
           )}
         </Toolbar>
       )}
-      <FlatList
+      <RecycledList
         data={found}
-        keyboardShouldPersistTaps="handled"
-        windowSize={7}
-        maxToRenderPerBatch={4}
         contentContainerStyle={itemsContent(theme)}
         refreshControl={refreshControl}
         renderItem={({item}) => (

@@ -1,4 +1,5 @@
-import {memo, useState} from 'react';
+import {useRecyclingState} from '@shopify/flash-list';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Settlement} from '../../assets/css/Results.styles';
 import {WideButton} from '../../assets/css/ShowEditor.styles';
@@ -17,7 +18,7 @@ import useSecondChance from './useSecondChance';
 const ResultCard = ({show, row: result}) => {
   const {t} = useTranslation();
   const secondChance = useSecondChance(result);
-  const [sheet, setSheet] = useState(null);
+  const [sheet, setSheet] = useRecyclingState(null, [result.id]);
   const closeSheet = () => setSheet(null);
   const {title, winner, offer} = result;
   const sold = isSold(result);

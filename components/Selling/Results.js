@@ -11,10 +11,13 @@ import Screen from '../Kit/Screen';
 import Segments from '../Kit/Segments';
 import BuyerCard from './BuyerCard';
 import ResultCard from './ResultCard';
+import {isSold} from './sales';
 import Totals from './Totals';
 import WithShow from './WithShow';
 
 const FRESH = {refetchOnMountOrArgChange: true};
+// A card is cheaper to reuse for a lot that ended the same way.
+const shapeOf = row => (isSold(row) ? 'sold' : 'other');
 
 const Results = ({route}) => {
   const {t} = useTranslation();
@@ -48,19 +51,25 @@ const Results = ({route}) => {
   return (
     <WithShow showId={showId} title={title}>
       {show => (
-        <Screen title={title} subtitle={show.title}>
-          <Segments
-            value={view}
-            onChange={setView}
-            options={Object.keys(views).map(value => ({
-              value,
-              label: t(`selling.results.${value}.name`),
-            }))}
-          />
+        <Screen
+          title={title}
+          subtitle={show.title}
+          tabs={
+            <Segments
+              value={view}
+              onChange={setView}
+              options={Object.keys(views).map(value => ({
+                value,
+                label: t(`selling.results.${value}.name`),
+              }))}
+            />
+          }>
           <PagedList
             key={view}
+            recycled
             query={{...query, refetch}}
             keyExtractor={idOf}
+            getItemType={shapeOf}
             renderItem={({item}) => <RowCard show={show} row={item} />}
             header={
               totals.currentData &&

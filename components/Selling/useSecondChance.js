@@ -30,7 +30,7 @@ const useSecondChance = ({id, canOffer, nextOfferAmount, currency}) => {
     canOffer && {
       label: t('selling.results.offer'),
       icon: 'hand-right-outline',
-      loading: running.length > 0,
+      loading: running.includes(id),
       onPress,
     }
   );

@@ -35,6 +35,11 @@ export const listContent = (theme, bottom) => ({
   paddingBottom: theme.space(4) + bottom,
 });
 
+export const snugList = (theme, height) => ({
+  style: {flex: -1, height},
+  contentContainerStyle: {padding: theme.space(4)},
+});
+
 export const ListGap = styled.View`
   height: ${space(3)};
 `;

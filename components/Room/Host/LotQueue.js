@@ -2,14 +2,14 @@ import {isLeftOver} from '@dallal/rules/shows';
 import {useNavigation} from '@react-navigation/native';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, useWindowDimensions} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {listContent, lotSpacing} from '../../../assets/css/Kit/States.styles';
+import {lotSpacing} from '../../../assets/css/Kit/States.styles';
 import {findItems} from '../../../utils/findItems';
 import Button from '../../Kit/Button';
 import EmptyState from '../../Kit/EmptyState';
 import ItemFinder from '../../Kit/ItemFinder';
 import LotRow from '../../Kit/LotRow';
+import RecycledList from '../../Kit/RecycledList';
 import Segments from '../../Kit/Segments';
 import Sheet from '../../Kit/Sheet';
 import {itemOf} from '../lots';
@@ -35,7 +35,9 @@ const QueueRow = memo(({show, item, onChoose}) => {
           : number
       }
       style={lotSpacing(useTheme())}
-      trailing={isLeftOver(item) && <RunAgain show={show} item={item} />}
+      trailing={
+        isLeftOver(item) && <RunAgain key={item.id} show={show} item={item} />
+      }
       onPress={pending ? () => onChoose(item.id) : undefined}
     />
   );
@@ -44,8 +46,6 @@ const QueueRow = memo(({show, item, onChoose}) => {
 const LotQueue = ({show, onEdit, onClose}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const theme = useTheme();
-  const {height} = useWindowDimensions();
   const [tab, setTab] = useState('waiting');
   const [chosenId, setChosenId] = useState(null);
   const [sought, setSought] = useState('');
@@ -67,6 +67,7 @@ const LotQueue = ({show, onEdit, onClose}) => {
   return (
     <Sheet
       visible
+      tall
       scroll={false}
       title={t('room.rail.lots')}
       onClose={onClose}
@@ -82,16 +83,9 @@ const LotQueue = ({show, onEdit, onClose}) => {
           label: t(`room.queue.${value}`, {total: itemsUnder(value).length}),
         }))}
       />
-      <FlatList
+      <RecycledList
         key={tab}
         data={findItems(listed, sought)}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={8}
-        maxToRenderPerBatch={4}
-        windowSize={7}
-        // As tall under either tab, so that the tabs stay where they were tapped.
-        style={{height}}
-        contentContainerStyle={listContent(theme, 0)}
         renderItem={({item}) => (
           <QueueRow show={show} item={item} onChoose={setChosenId} />
         )}
