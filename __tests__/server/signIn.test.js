@@ -178,3 +178,16 @@ test('a network address gets 600 codes an hour, and a forwarded one is believed 
     'an IPv6 /64 is one address',
   );
 });
+
+test('a server that is behind a proxy and names none says so, once', async t => {
+  const unaware = await beside({});
+  t.after(unaware.stop);
+  const warn = t.mock.method(unaware.http.log, 'warn', () => {});
+  const forwarded = {'x-forwarded-for': '127.0.0.9'};
+  const counts = [];
+  for (const headers of [{}, forwarded, forwarded]) {
+    await unaware.http.inject({url: '/auth/methods', headers});
+    counts.push(warn.mock.callCount());
+  }
+  assert.deepEqual(counts, [0, 1, 1]);
+});

@@ -75,6 +75,19 @@ const readEmptyAsAbsent = http => {
   });
 };
 
+/** Behind a proxy that is not named, all users share one allowance of sign-in codes, and nothing else would say why. */
+const warnOfUnnamedProxy = http => {
+  let warned = false;
+  http.addHook('onRequest', async ({headers}) => {
+    if (!warned && headers['x-forwarded-for']) {
+      warned = true;
+      http.log.warn(
+        'a forwarded address was ignored: name your proxy in TRUSTED_PROXIES',
+      );
+    }
+  });
+};
+
 /** Fastify with zod schemas, one shape of refusal, and OpenAPI drawn from the routes. */
 export const createHttp = async ({settings, logStream}) => {
   const http = Fastify({
@@ -98,6 +111,9 @@ export const createHttp = async ({settings, logStream}) => {
       'x-content-type-options': 'nosniff',
     });
   });
+  if (settings.trustedProxies.length === 0) {
+    warnOfUnnamedProxy(http);
+  }
   readEmptyAsAbsent(http);
   await addReference(http);
   return http;
