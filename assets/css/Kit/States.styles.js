@@ -10,7 +10,7 @@ export const Message = styled.View`
   flex-grow: 1;
   align-self: center;
   width: 100%;
-  max-width: ${size(340)};
+  max-width: ${({theme}) => size(290 * theme.textScale)};
   gap: ${space(4)};
   padding: ${space(6)} ${space(4)};
 `;
