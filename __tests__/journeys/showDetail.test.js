@@ -241,11 +241,15 @@ const scrollTo = async (phone, end, distance) => {
 
 test('a show of 500 lots draws only those near the screen', async () => {
   const items = Array.from({length: LIMITS.items}, () => ({}));
-  const {phone} = await visitShow('Adel', {items});
-  const stars = phone.page.getByRole('switch');
+  const {phone, seller} = await visitShow('Adel', {items});
+  const stars = phone.page.getByRole('switch', {includeHidden: true});
 
   await scrollTo(phone, 'Watch 500', FAR);
+  await phone.openLink(links.show((await scheduledShow(app, seller)).id));
+  await expect(phone.text('1 lot')).toBeVisible();
   assert.ok((await stars.count()) < 40);
+  await phone.button('Back').click();
+  await expect(phone.text('Watch 500')).toBeInViewport();
   await scrollTo(phone, 'Evening watches', -FAR);
   await expect(phone.text('Watch 1')).toBeVisible();
 });

@@ -13,6 +13,9 @@ const STAY_PUT = {disabled: true};
 const RecycledList = props => (
   <FlashList
     keyExtractor={idOf}
+    // Every third frame is often enough to look for rows, with this much drawn ahead.
+    scrollEventThrottle={48}
+    drawDistance={500}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={STAY_PUT}
     contentContainerStyle={listContent(useTheme(), 0)}

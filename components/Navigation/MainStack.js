@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import Category from '../Browse/Category';
 import Following from '../Browse/Following';
 import Reminders from '../Browse/Reminders';
@@ -21,10 +22,16 @@ import Tabs from './Tabs';
 // A link to another show opens a new screen, and leaves the present one be.
 const byShow = ({params}) => params.showId;
 
+// A browser collapses a detached screen, whose list then finds that all its rows fit.
+const DETACHES = Platform.OS !== 'web';
+
 const MainStack = () => {
   useLeftoverBids();
   return (
-    <Navigator screenOptions={screenOptions} screenLayout={guardScreen}>
+    <Navigator
+      screenOptions={screenOptions}
+      screenLayout={guardScreen}
+      detachInactiveScreens={DETACHES}>
       <Screen name="Tabs" component={Tabs} />
       <Screen name="Category" component={Category} />
       <Screen name="Search" component={Search} />
