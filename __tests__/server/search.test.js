@@ -155,10 +155,14 @@ test('common words are found together whether they meet often, seldom or never',
      SELECT $1, n, title, title, '{}', 1 FROM generate_series(2, 1100) n, unnest(ARRAY['brass tray', 'clay lamp']) title`,
     [sooner.id],
   );
-  assert.deepEqual(
-    (await find('items', 'lamp brass')).sort(),
-    seldom.toSorted(),
-  );
+  for (const typed of ['lamp brass', 'brass la', 'l b']) {
+    assert.deepEqual(
+      (await find('items', typed)).sort(),
+      seldom.toSorted(),
+      typed,
+    );
+  }
   assert.deepEqual(await find('items', 'brass clay'), []);
+  assert.deepEqual(await find('items', 'brass c'), []);
   assert.equal((await find('items', 'brass tray')).length, 1099);
 });
