@@ -4,6 +4,7 @@ import {links} from '@dallal/rules/links';
 import {liveShow} from '../../dev/shows.js';
 import {until} from '../../dev/waiting.js';
 import {expect, startApp} from '../support/browser.js';
+import {scrollTo} from '../support/browserScroll.js';
 import {HOUR, scheduledShow} from '../support/sales.js';
 
 let app;
@@ -61,18 +62,46 @@ test('a list brings its second page when it is scrolled to the end', async () =>
     await scheduledShow(app, seller, choices);
   }
   const phone = await app.phone({user: await app.person('Noor')});
-  const last = phone.page.getByText(`Handsets ${LIMITS.pageRows + 1}`);
 
   await phone.tab('Upcoming').click();
   await phone.button('Phones').click();
   await expect(phone.role('heading', 'Phones')).toBeVisible();
-  await phone.text('Handsets 1').hover();
-  await until(async () => {
-    await phone.page.mouse.wheel(0, 600);
-    return last.count();
-  });
+  await scrollTo(phone, `Handsets ${LIMITS.pageRows + 1}`);
+});
 
-  await expect(last).toHaveCount(1);
+test('a list whose end is reached during a refresh still brings its second page', async () => {
+  const seller = await app.person('Talal');
+  const add = n =>
+    scheduledShow(app, seller, {
+      title: `Chests ${n}`,
+      categories: ['Antiques'],
+      items: [],
+    });
+  for (let n = 1; n <= LIMITS.pageRows + 1; n += 1) {
+    await add(n);
+  }
+  const phone = await app.phone({
+    user: await app.person('Noor'),
+    size: 'small',
+  });
+  await phone.tab('Upcoming').click();
+  await phone.button('Antiques').click();
+  await expect(phone.role('heading', 'Antiques')).toBeVisible();
+  await phone.text('Chests 1').hover();
+
+  let held = true;
+  let refreshing = false;
+  await phone.page.route(/category=Antiques/, async route => {
+    refreshing = true;
+    await until(() => !held);
+    await route.continue();
+  });
+  await add(LIMITS.pageRows + 2);
+  await until(() => refreshing);
+  await scrollTo(phone, `Chests ${LIMITS.pageRows}`);
+  held = false;
+
+  await expect(phone.text(`Chests ${LIMITS.pageRows + 1}`)).toBeVisible();
 });
 
 test('search finds a lot under another Arabic spelling, and opens it', async () => {

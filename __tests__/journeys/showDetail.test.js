@@ -4,6 +4,7 @@ import {LIMITS} from '@dallal/rules/limits';
 import {links} from '@dallal/rules/links';
 import {until} from '../../dev/waiting.js';
 import {expect, startApp} from '../support/browser.js';
+import {scrollTo} from '../support/browserScroll.js';
 import {scheduledShow} from '../support/sales.js';
 
 let app;
@@ -228,29 +229,18 @@ test('a maximum that reaches the server late is not kept', async () => {
   assert.equal((await stored()).items[0].myMaximum, '180.000');
 });
 
-const FAR = 1_000_000;
-
-// The ends of a list cannot be overshot, but one moves as its rows are measured.
-const scrollTo = async (phone, end, distance) => {
-  await phone.page.mouse.move(200, 400);
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, distance);
-    await expect(phone.text(end)).toBeInViewport({timeout: 500});
-  }).toPass({timeout: 30_000});
-};
-
 test('a show of 500 lots draws only those near the screen', async () => {
   const items = Array.from({length: LIMITS.items}, () => ({}));
   const {phone, seller} = await visitShow('Adel', {items});
   const stars = phone.page.getByRole('switch', {includeHidden: true});
 
-  await scrollTo(phone, 'Watch 500', FAR);
+  await scrollTo(phone, 'Watch 500');
   await phone.openLink(links.show((await scheduledShow(app, seller)).id));
   await expect(phone.text('1 lot')).toBeVisible();
   assert.ok((await stars.count()) < 40);
   await phone.button('Back').click();
   await expect(phone.text('Watch 500')).toBeInViewport();
-  await scrollTo(phone, 'Evening watches', -FAR);
+  await scrollTo(phone, 'Evening watches', {up: true});
   await expect(phone.text('Watch 1')).toBeVisible();
 });
 
@@ -266,7 +256,7 @@ test('a star that is still being saved stays with its lot when the row is reused
 
   await phone.role('switch', 'Alert me for Watch 1').click();
   await expect(lit).toHaveCount(1);
-  await scrollTo(phone, 'Watch 60', FAR);
+  await scrollTo(phone, 'Watch 60');
   await expect(phone.text('Watch 1')).toHaveCount(0);
   await expect(lit).toHaveCount(0);
   await phone.role('switch', 'Alert me for Watch 60').click();

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList} from 'react-native';
 import {useTheme} from 'styled-components/native';
@@ -21,6 +21,16 @@ import Stack from './Stack';
 import Text from './Text';
 
 const Gap = () => <ListGap />;
+
+// Small batches, a frame apart, fill as fast as large ones and never hold up a tap.
+const BatchedList = props => (
+  <FlatList
+    initialNumToRender={4}
+    maxToRenderPerBatch={2}
+    updateCellsBatchingPeriod={16}
+    {...props}
+  />
+);
 
 const NoRows = ({query, empty, skeleton}) => {
   if (query.isError) {
@@ -78,13 +88,17 @@ const PagedList = ({
   const refreshControl = usePullToRefresh(query.refetch);
   const rows = useMemo(() => rowsOf(query.currentData), [query.currentData]);
   const columns = grid ? theme.columns : 1;
-  const List = recycled ? RecycledList : FlatList;
+  const List = recycled ? RecycledList : BatchedList;
 
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
+  // A list tells of its end only once, which may be in the middle of a refresh.
+  const [endedAt, setEndedAt] = useState(null);
+  const {fetchNextPage, hasNextPage, isFetching, isError} = query;
+  const due = endedAt === rows.length && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (due) {
+      fetchNextPage();
     }
-  };
+  }, [due, fetchNextPage]);
 
   return (
     <List
@@ -110,7 +124,8 @@ const PagedList = ({
       }
       ListFooterComponent={rows.length > 0 ? <ListEnd query={query} /> : null}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={() => setEndedAt(rows.length)}
+      onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       {...props}
     />
