@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useLobby from '../../hooks/useLobby';
 import {useSearchInfiniteQuery} from '../../store/api/browse';
@@ -50,6 +50,7 @@ const SearchResults = ({words}) => {
       <PagedList
         key={shown}
         grid={shown === 'shows'}
+        recycled={shown === 'items'}
         // The last matches stay up while the next letter's are fetched.
         query={query.isFetching ? {...query, currentData: query.data} : query}
         renderItem={RENDERERS[shown]}
@@ -63,4 +64,4 @@ const SearchResults = ({words}) => {
   );
 };
 
-export default SearchResults;
+export default memo(SearchResults);

@@ -21,13 +21,13 @@ const ContactButtons = ({person, message}) => {
     return null;
   }
 
-  const opener =
-    (url, address = format.phone(phone)) =>
-    async () => {
-      if (!(await links.open(url))) {
-        toast.error(t('kit.contact.noApp', {address}));
-      }
-    };
+  const opener = (url, email) => async () => {
+    if (!(await links.open(url))) {
+      toast.error(
+        t('kit.contact.noApp', {address: email ?? format.phone(phone)}),
+      );
+    }
+  };
   const messageTitle = t('kit.contact.messagePerson', {name});
 
   return (

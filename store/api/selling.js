@@ -1,3 +1,4 @@
+import {original} from '@reduxjs/toolkit';
 import {api, pagedQuery} from './base';
 import {showsApi} from './shows';
 
@@ -15,12 +16,15 @@ let lastOrder = Promise.resolve();
 
 /** The named items trade places. The others stay where they are. */
 const putInOrder = (show, itemIds) => {
-  const byId = new Map(show.items.map(item => [item.id, item]));
+  // Walking the draft would make a proxy of each item.
+  const {items} = original(show);
+  const byId = new Map(items.map(item => [item.id, item]));
   const queue = itemIds.map(id => byId.get(id)).filter(Boolean);
   const moving = new Set(queue);
-  show.items = show.items.map(item =>
-    moving.has(item) ? {...queue.shift(), position: item.position} : item,
-  );
+  show.items = items.map(item => {
+    const next = moving.has(item) ? queue.shift() : item;
+    return next === item ? item : {...next, position: item.position};
+  });
 };
 
 // Whatever makes a show or an item takes an `id` made by the app, so that a
