@@ -117,7 +117,7 @@ module.exports = [
   forbid(['index.js', 'App.js', `{${APP_FOLDERS}}/**`], ...app),
   forbid(['components/Navigation/**'], ...screen),
   forbid(
-    ['components/{Kit,Profile,Report}/**', 'hooks/**'],
+    ['components/{Kit,Lots,Profile,Report}/**', 'hooks/**'],
     ...screen,
     otherParts(),
   ),

@@ -1,12 +1,7 @@
 import styled from 'styled-components/native';
-import Button from '../../components/Kit/Button';
 import Touchable from '../../components/Kit/Touchable';
+import {WideButton} from './Kit/WideButton.styles';
 import {centered, color, radius, space, target} from './tokens';
-
-/** Shares a row with its neighbour, and takes a row of its own when the text is large. */
-export const WideButton = styled(Button)`
-  flex-grow: 1;
-`;
 
 export const FooterButton = styled(WideButton).attrs(({theme}) => ({
   small: theme.isNarrow,

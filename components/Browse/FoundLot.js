@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import LotRow from '../Kit/LotRow';
+import LotRow from '../Lots/LotRow';
 
 const FoundLot = ({item}) => {
   const navigation = useNavigation();

@@ -4,13 +4,13 @@ import useFormat from '../../hooks/useFormat';
 import useMe from '../../hooks/useMe';
 import usePullToRefresh from '../../hooks/usePullToRefresh';
 import {canPlanBids} from '../../utils/lots';
-import BudgetSheet from '../Kit/BudgetSheet';
 import Card from '../Kit/Card';
 import Chip from '../Kit/Chip';
-import LotList from '../Kit/LotList';
 import Row from '../Kit/Row';
 import SectionTitle from '../Kit/SectionTitle';
 import Text from '../Kit/Text';
+import BudgetSheet from '../Lots/BudgetSheet';
+import LotList from '../Lots/LotList';
 import ShowOverview from './ShowOverview';
 
 const ShowCatalogue = ({show, openId, onRefresh}) => {

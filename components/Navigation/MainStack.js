@@ -13,7 +13,7 @@ import Reports from '../Operator/Reports';
 import LiveRoom from '../Room/LiveRoom';
 import useLeftoverBids from '../Room/Viewer/useLeftoverBids';
 import ItemEditor from '../Selling/ItemEditor';
-import Results from '../Selling/Results';
+import Results from '../Selling/Results/Results';
 import ShowEditor from '../Selling/ShowEditor';
 import {guardScreen} from './guardScreen';
 import {Navigator, Screen, screenOptions} from './stack';

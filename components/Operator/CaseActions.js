@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Verdict} from '../../assets/css/Reports.styles';
+import {WideButton} from '../../assets/css/Kit/WideButton.styles';
 import useFormat from '../../hooks/useFormat';
 import ActionSheet from '../Kit/ActionSheet';
 import Stack from '../Kit/Stack';
@@ -40,7 +40,7 @@ const CaseActions = ({target}) => {
 
   return (
     <Stack row wrap gap={2}>
-      <Verdict
+      <WideButton
         small
         variant="outline"
         tone="text"
@@ -49,7 +49,7 @@ const CaseActions = ({target}) => {
         onPress={() => askThenAct('dismiss')}
       />
       {first && (
-        <Verdict
+        <WideButton
           small
           variant="secondary"
           tone="danger"

@@ -7,7 +7,7 @@ import Button from '../Kit/Button';
 import Card from '../Kit/Card';
 import Stack from '../Kit/Stack';
 import TextField from '../Kit/TextField';
-import PhotoField from './PhotoField';
+import PhotoField from './Photos/PhotoField';
 import TimerField from './TimerField';
 
 const ItemFields = ({form, uploads, currency, lastDescription, readOnly}) => {

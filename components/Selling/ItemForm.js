@@ -15,8 +15,8 @@ import {typedAmount} from '../../utils/typedAmount';
 import Banner from '../Kit/Banner';
 import Screen from '../Kit/Screen';
 import ItemFields from './ItemFields';
+import usePhotoUploads from './Photos/usePhotoUploads';
 import SaveBar from './SaveBar';
-import usePhotoUploads from './usePhotoUploads';
 import useSave from './useSave';
 
 const FIRST_TIMER_SEC = 30;

@@ -3,18 +3,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'styled-components/native';
-import {
-  Toolbar,
-  WideButton,
-  itemsContent,
-} from '../../assets/css/ShowEditor.styles';
+import {WideButton} from '../../assets/css/Kit/WideButton.styles';
+import {Toolbar, itemsContent} from '../../assets/css/ShowEditor.styles';
 import usePullToRefresh from '../../hooks/usePullToRefresh';
 import useQueue from '../../hooks/useQueue';
 import {findItems} from '../../utils/findItems';
 import Button from '../Kit/Button';
 import EmptyState from '../Kit/EmptyState';
-import ItemFinder from '../Kit/ItemFinder';
 import RecycledList from '../Kit/RecycledList';
+import ItemFinder from '../Lots/ItemFinder';
 import ItemCard from './ItemCard';
 import ItemOptions from './ItemOptions';
 

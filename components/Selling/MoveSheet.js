@@ -2,7 +2,7 @@ import {isFrozen} from '@dallal/rules/shows';
 import {cleanFigure} from '@dallal/rules/text';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {WideButton} from '../../assets/css/ShowEditor.styles';
+import {WideButton} from '../../assets/css/Kit/WideButton.styles';
 import useToast from '../../hooks/useToast';
 import Button from '../Kit/Button';
 import Field from '../Kit/Field';

@@ -10,7 +10,7 @@ import Stack from '../Kit/Stack';
 import StatusPill from '../Kit/StatusPill';
 import Text from '../Kit/Text';
 import PhotoRow from './PhotoRow';
-import ScheduleSheet from './ScheduleSheet';
+import ScheduleSheet from './Schedule/ScheduleSheet';
 import useShowActions from './useShowActions';
 
 const SCREEN_BY_STATUS = {

@@ -15,7 +15,7 @@ import Field from '../Kit/Field';
 import SelectField from '../Kit/SelectField';
 import Stack from '../Kit/Stack';
 import TextField from '../Kit/TextField';
-import PhotoField from './PhotoField';
+import PhotoField from './Photos/PhotoField';
 
 const ShowFields = ({control, uploads, show}) => {
   const {t} = useTranslation();

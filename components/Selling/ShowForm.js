@@ -14,10 +14,10 @@ import {
 import {typedAmount} from '../../utils/typedAmount';
 import Screen from '../Kit/Screen';
 import EditorTabs from './EditorTabs';
+import usePhotoUploads from './Photos/usePhotoUploads';
 import SaveBar from './SaveBar';
 import ShowFields from './ShowFields';
 import useCurrencyCheck from './useCurrencyCheck';
-import usePhotoUploads from './usePhotoUploads';
 import useSave from './useSave';
 
 const asTyped = show => ({

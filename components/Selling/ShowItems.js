@@ -10,7 +10,7 @@ import Screen from '../Kit/Screen';
 import Stack from '../Kit/Stack';
 import EditorTabs from './EditorTabs';
 import ItemList from './ItemList';
-import ScheduleSheet from './ScheduleSheet';
+import ScheduleSheet from './Schedule/ScheduleSheet';
 import useShowActions from './useShowActions';
 
 const ShowItems = ({show, onDetails, onRefresh}) => {

@@ -4,8 +4,8 @@ import {useWindowDimensions} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {snugList} from '../../../assets/css/Kit/States.styles';
 import {isUndecided} from '../../../utils/lots';
-import LotList from '../../Kit/LotList';
 import Sheet from '../../Kit/Sheet';
+import LotList from '../../Lots/LotList';
 
 const USUAL_ROW = 102;
 

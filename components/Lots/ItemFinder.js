@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ListHead} from '../../assets/css/Kit/States.styles';
-import Icon from './Icon';
-import IconButton from './IconButton';
-import Input from './Input';
+import Icon from '../Kit/Icon';
+import IconButton from '../Kit/IconButton';
+import Input from '../Kit/Input';
 
 const QUICKER_TO_SCROLL = 12;
 

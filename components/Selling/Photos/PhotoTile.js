@@ -5,10 +5,10 @@ import {
   Thumbnail,
   Track,
   Veil,
-} from '../../assets/css/ItemEditor.styles';
-import Icon from '../Kit/Icon';
-import Photo from '../Kit/Photo';
-import Text from '../Kit/Text';
+} from '../../../assets/css/ItemEditor.styles';
+import Icon from '../../Kit/Icon';
+import Photo from '../../Kit/Photo';
+import Text from '../../Kit/Text';
 
 const CAPTION = {
   variant: 'caption',

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import useFormat from '../../hooks/useFormat';
-import {useSettleSalesMutation} from '../../store/api/selling';
-import Button from '../Kit/Button';
-import Sheet from '../Kit/Sheet';
-import Text from '../Kit/Text';
+import useFormat from '../../../hooks/useFormat';
+import {useSettleSalesMutation} from '../../../store/api/selling';
+import Button from '../../Kit/Button';
+import Sheet from '../../Kit/Sheet';
+import Text from '../../Kit/Text';
+import useAttempt from '../useAttempt';
 import {isUnsettled} from './sales';
-import useAttempt from './useAttempt';
 
 /**
  * Asks before sales are settled, which cannot be undone. `act` is 'complete' or

@@ -1,9 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {v4 as uuid} from 'uuid';
-import {useUploadPhotoMutation} from '../../store/api/selling';
-import {moved} from '../../utils/order';
-import useMounted from './useMounted';
+import {useUploadPhotoMutation} from '../../../store/api/selling';
+import {moved} from '../../../utils/order';
+import useMounted from '../useMounted';
 
 /**
  * Uploads the photos of one form field: a list, or a single address when

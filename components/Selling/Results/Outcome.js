@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {SALE_STAGE_LOOKS} from '../../constants/saleStages';
-import useFormat from '../../hooks/useFormat';
-import Badge from '../Kit/Badge';
-import Price from '../Kit/Price';
-import Stack from '../Kit/Stack';
-import StatusPill from '../Kit/StatusPill';
-import Text from '../Kit/Text';
+import {SALE_STAGE_LOOKS} from '../../../constants/saleStages';
+import useFormat from '../../../hooks/useFormat';
+import Badge from '../../Kit/Badge';
+import Price from '../../Kit/Price';
+import Stack from '../../Kit/Stack';
+import StatusPill from '../../Kit/StatusPill';
+import Text from '../../Kit/Text';
 
 /** How a lot ended, and for how much. */
 const Outcome = ({result, sold}) => {

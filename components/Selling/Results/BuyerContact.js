@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {formatAmount} from '@dallal/rules/money';
-import useFormat from '../../hooks/useFormat';
-import useMe from '../../hooks/useMe';
-import Avatar from '../Kit/Avatar';
-import ContactButtons from '../Kit/ContactButtons';
-import Stack from '../Kit/Stack';
-import Text from '../Kit/Text';
+import useFormat from '../../../hooks/useFormat';
+import useMe from '../../../hooks/useMe';
+import Avatar from '../../Kit/Avatar';
+import ContactButtons from '../../Kit/ContactButtons';
+import Stack from '../../Kit/Stack';
+import Text from '../../Kit/Text';
 
 /** A winner, and the ways to reach them with a message that lists what they won. */
 const BuyerContact = ({show, buyer, items, total}) => {

@@ -5,11 +5,11 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {Label} from '../../assets/css/Kit/Controls.styles';
 import {Content, Foot} from '../../assets/css/Kit/Sheet.styles';
-import AmountField from './AmountField';
-import Banner from './Banner';
-import Button from './Button';
-import Icon from './Icon';
-import Stack from './Stack';
+import AmountField from '../Kit/AmountField';
+import Banner from '../Kit/Banner';
+import Button from '../Kit/Button';
+import Icon from '../Kit/Icon';
+import Stack from '../Kit/Stack';
 import useCeiling from './useCeiling';
 
 /** Sets or removes a private amount that a buyer will not go past. */

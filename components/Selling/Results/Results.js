@@ -5,15 +5,15 @@ import {
   useLeftOversInfiniteQuery,
   useResultsInfiniteQuery,
   useTotalsQuery,
-} from '../../store/api/selling';
-import PagedList from '../Kit/PagedList';
-import Screen from '../Kit/Screen';
-import Segments from '../Kit/Segments';
+} from '../../../store/api/selling';
+import PagedList from '../../Kit/PagedList';
+import Screen from '../../Kit/Screen';
+import Segments from '../../Kit/Segments';
+import WithShow from '../WithShow';
 import BuyerCard from './BuyerCard';
 import ResultCard from './ResultCard';
 import {isSold} from './sales';
 import Totals from './Totals';
-import WithShow from './WithShow';
 
 const FRESH = {refetchOnMountOrArgChange: true};
 // A card is cheaper to reuse for a lot that ended the same way.

@@ -4,15 +4,15 @@ import {Gallery, Outlined} from '../../assets/css/Kit/Lot.styles';
 import useFormat from '../../hooks/useFormat';
 import useLotPrice from '../../hooks/useLotPrice';
 import {isUndecided} from '../../utils/lots';
-import Badge from './Badge';
-import Button from './Button';
+import Badge from '../Kit/Badge';
+import Button from '../Kit/Button';
+import Figures from '../Kit/Figures';
+import Sheet from '../Kit/Sheet';
+import Stack from '../Kit/Stack';
+import Text from '../Kit/Text';
 import CallStar from './CallStar';
-import Figures from './Figures';
 import LotStatus from './LotStatus';
 import MaximumSheet from './MaximumSheet';
-import Sheet from './Sheet';
-import Stack from './Stack';
-import Text from './Text';
 
 const LotFigures = ({item, currency, maximum}) => {
   const {t} = useTranslation();

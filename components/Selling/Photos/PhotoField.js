@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import useRefusalText from '../../hooks/useRefusalText';
-import ActionSheet from '../Kit/ActionSheet';
-import Banner from '../Kit/Banner';
-import Field from '../Kit/Field';
-import Stack from '../Kit/Stack';
+import useRefusalText from '../../../hooks/useRefusalText';
+import ActionSheet from '../../Kit/ActionSheet';
+import Banner from '../../Kit/Banner';
+import Field from '../../Kit/Field';
+import Stack from '../../Kit/Stack';
 import PhotoSources from './PhotoSources';
 import PhotoTile from './PhotoTile';
 

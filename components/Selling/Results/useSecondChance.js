@@ -1,9 +1,9 @@
 import {OFFER_HOURS} from '@dallal/rules/shows';
 import {useTranslation} from 'react-i18next';
-import useConfirm from '../../hooks/useConfirm';
-import useFormat from '../../hooks/useFormat';
-import {useOfferSecondChanceMutation} from '../../store/api/selling';
-import useAttempt from './useAttempt';
+import useConfirm from '../../../hooks/useConfirm';
+import useFormat from '../../../hooks/useFormat';
+import {useOfferSecondChanceMutation} from '../../../store/api/selling';
+import useAttempt from '../useAttempt';
 
 /** The button that offers a lot to its best remaining bidder, if it has one. */
 const useSecondChance = ({id, canOffer, nextOfferAmount, currency}) => {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import Badge from './Badge';
-import StatusPill from './StatusPill';
+import Badge from '../Kit/Badge';
+import StatusPill from '../Kit/StatusPill';
 
 const WonBadge = () => {
   const {t} = useTranslation();

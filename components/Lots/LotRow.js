@@ -5,12 +5,12 @@ import {LotBody, LotFrame} from '../../assets/css/Kit/Lot.styles';
 import useFormat from '../../hooks/useFormat';
 import useLotPrice from '../../hooks/useLotPrice';
 import {isUndecided} from '../../utils/lots';
-import Badge from './Badge';
+import Badge from '../Kit/Badge';
+import Photo from '../Kit/Photo';
+import Price from '../Kit/Price';
+import Stack from '../Kit/Stack';
+import Text from '../Kit/Text';
 import LotStatus from './LotStatus';
-import Photo from './Photo';
-import Price from './Price';
-import Stack from './Stack';
-import Text from './Text';
 
 const MaximumBadge = ({amount, currency}) => {
   const {t} = useTranslation();

@@ -3,16 +3,16 @@ import {scheduleProblem} from '@dallal/rules/shows';
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConnection} from '../../context/ConnectionContext';
-import useFormat from '../../hooks/useFormat';
-import useToast from '../../hooks/useToast';
-import {useScheduleShowMutation} from '../../store/api/selling';
-import Button from '../Kit/Button';
-import Sheet from '../Kit/Sheet';
-import Text from '../Kit/Text';
+import {useConnection} from '../../../context/ConnectionContext';
+import useFormat from '../../../hooks/useFormat';
+import useToast from '../../../hooks/useToast';
+import {useScheduleShowMutation} from '../../../store/api/selling';
+import Button from '../../Kit/Button';
+import Sheet from '../../Kit/Sheet';
+import Text from '../../Kit/Text';
+import useAttempt from '../useAttempt';
 import Calendar from './Calendar';
 import TimeOfDay, {MINUTE_STEP} from './TimeOfDay';
-import useAttempt from './useAttempt';
 
 const anHourAfter = now =>
   now

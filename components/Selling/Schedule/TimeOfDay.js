@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import ChipChoices from '../Kit/ChipChoices';
-import Select from '../Kit/Select';
-import Stack from '../Kit/Stack';
-import Text from '../Kit/Text';
-import {ClockFace} from '../../assets/css/ShowEditor.styles';
+import {ClockFace} from '../../../assets/css/ShowEditor.styles';
+import ChipChoices from '../../Kit/ChipChoices';
+import Select from '../../Kit/Select';
+import Stack from '../../Kit/Stack';
+import Text from '../../Kit/Text';
 
 export const MINUTE_STEP = 5;
 

@@ -3,10 +3,10 @@ import {useTheme} from 'styled-components/native';
 import {ListHead, lotSpacing} from '../../assets/css/Kit/States.styles';
 import useMe from '../../hooks/useMe';
 import {canPlanBids} from '../../utils/lots';
+import RecycledList from '../Kit/RecycledList';
 import CallStar from './CallStar';
 import LotRow from './LotRow';
 import LotSheet from './LotSheet';
-import RecycledList from './RecycledList';
 
 const Entry = memo(({item, planning, onOpen, ...row}) => (
   <LotRow

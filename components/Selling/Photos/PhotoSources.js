@@ -1,11 +1,11 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Source} from '../../assets/css/ItemEditor.styles';
-import {useServices} from '../../context/ServicesContext';
-import Banner from '../Kit/Banner';
-import Icon from '../Kit/Icon';
-import Stack from '../Kit/Stack';
-import Text from '../Kit/Text';
+import {Source} from '../../../assets/css/ItemEditor.styles';
+import {useServices} from '../../../context/ServicesContext';
+import Banner from '../../Kit/Banner';
+import Icon from '../../Kit/Icon';
+import Stack from '../../Kit/Stack';
+import Text from '../../Kit/Text';
 
 const SOURCES = {
   camera: {icon: 'camera-outline', open: picker => picker.fromCamera()},

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import {useSetBudgetMutation} from '../../store/api/browse';
 import {budgetLeft} from '../../utils/budget';
+import Figures from '../Kit/Figures';
+import Sheet from '../Kit/Sheet';
 import CeilingForm from './CeilingForm';
-import Figures from './Figures';
-import Sheet from './Sheet';
 
 const Spending = ({show}) => {
   const {t} = useTranslation();

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import useAlertSwitch from '../../hooks/useAlertSwitch';
 import useToast from '../../hooks/useToast';
 import {useSetCallMutation} from '../../store/api/browse';
-import IconButton from './IconButton';
-import SwitchRow from './SwitchRow';
+import IconButton from '../Kit/IconButton';
+import SwitchRow from '../Kit/SwitchRow';
 
 const CallStar = ({item, explained, ...props}) => {
   const {t} = useTranslation();

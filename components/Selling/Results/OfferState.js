@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import useFormat from '../../hooks/useFormat';
-import Banner from '../Kit/Banner';
+import useFormat from '../../../hooks/useFormat';
+import Banner from '../../Kit/Banner';
 
 const LOOKS = {
   open: {tone: 'brand', icon: 'hourglass-outline'},

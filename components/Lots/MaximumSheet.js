@@ -6,10 +6,10 @@ import useFormat from '../../hooks/useFormat';
 import {offerAlerts} from '../../store/api/alerts';
 import {useSetMaximumMutation} from '../../store/api/browse';
 import {budgetLeft, passesBudget} from '../../utils/budget';
+import Photo from '../Kit/Photo';
+import Sheet from '../Kit/Sheet';
+import Stack from '../Kit/Stack';
 import CeilingForm from './CeilingForm';
-import Photo from './Photo';
-import Sheet from './Sheet';
-import Stack from './Stack';
 
 // One nought too many. A maximum can be spent at once, on a reserve or against another.
 const SUSPICIOUS_MULTIPLE = 10;

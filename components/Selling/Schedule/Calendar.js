@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Day, DaySlot, Days, Weeks} from '../../assets/css/ShowEditor.styles';
-import useFormat from '../../hooks/useFormat';
-import IconButton from '../Kit/IconButton';
-import Stack from '../Kit/Stack';
-import Text from '../Kit/Text';
+import {Day, DaySlot, Days, Weeks} from '../../../assets/css/ShowEditor.styles';
+import useFormat from '../../../hooks/useFormat';
+import IconButton from '../../Kit/IconButton';
+import Stack from '../../Kit/Stack';
+import Text from '../../Kit/Text';
 
 const times = (length, make) => Array.from({length}, (gap, n) => make(n));
 

@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {Figure, Meter, MeterFill} from '../../assets/css/Results.styles';
-import {useServices} from '../../context/ServicesContext';
-import useServerAddress from '../../hooks/useServerAddress';
-import useToast from '../../hooks/useToast';
-import {useExportResultsMutation} from '../../store/api/selling';
-import Button from '../Kit/Button';
-import Card from '../Kit/Card';
-import Price from '../Kit/Price';
-import Stack from '../Kit/Stack';
-import Text from '../Kit/Text';
-import useAttempt from './useAttempt';
+import {Figure, Meter, MeterFill} from '../../../assets/css/Results.styles';
+import {useServices} from '../../../context/ServicesContext';
+import useServerAddress from '../../../hooks/useServerAddress';
+import useToast from '../../../hooks/useToast';
+import {useExportResultsMutation} from '../../../store/api/selling';
+import Button from '../../Kit/Button';
+import Card from '../../Kit/Card';
+import Price from '../../Kit/Price';
+import Stack from '../../Kit/Stack';
+import Text from '../../Kit/Text';
+import useAttempt from '../useAttempt';
 
 const Totals = ({showId, totals}) => {
   const {t} = useTranslation();
