@@ -107,7 +107,7 @@ export const buildTheme = ({dark, isRtl, width, textScale}) => {
     textScale,
     isLargeText: textScale > LARGE_TEXT,
     isNarrow: width / textScale < NARROW,
-    isTablet: width >= TABLET,
+    isBroad: width >= TABLET,
     columns: columnsFor(width, textScale),
     radius: {sm: 8, md: 12, lg: 16, xl: 24, pill: 999},
     fonts: FONTS,

@@ -17,7 +17,7 @@ const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
   const refusalText = useRefusalText();
   // Beside a keyboard or in large text, a small phone has room for the form alone.
   const isTyping = useKeyboardOpen();
-  const {isLargeText, isTablet} = useTheme();
+  const {isLargeText, isBroad} = useTheme();
   const language = useLanguage();
   const other = language.options.find(({value}) => value !== language.value);
   const button = refusal ? (
@@ -30,7 +30,7 @@ const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
   );
 
   return (
-    <Screen bare scroll footer={!isTablet && button}>
+    <Screen bare scroll footer={!isBroad && button}>
       {!isTyping && (
         <Stack row justify="flex-end">
           <Button
@@ -63,7 +63,7 @@ const SignInFrame = ({action, refusal, onRetry = action.onPress, children}) => {
         )}
         <Form>
           {children}
-          {isTablet && button}
+          {isBroad && button}
         </Form>
       </Column>
     </Screen>

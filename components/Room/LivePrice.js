@@ -10,14 +10,14 @@ const variantFor = ({length}) =>
 /** The lot's price. A longer one is set smaller on the same line, so nothing moves. */
 const LivePrice = ({currency}) => {
   const {t, i18n} = useTranslation();
-  const {type, isTablet} = useTheme();
+  const {type, isBroad} = useTheme();
   const {lineHeight} = type('display', 1);
   const price = useRoom(room => room.lot?.price);
   const amount = formatAmount(price, currency, i18n.language);
   return (
     <Text
       aria-label={t('room.lot.price', {amount})}
-      variant={isTablet ? 'display' : variantFor(amount)}
+      variant={isBroad ? 'display' : variantFor(amount)}
       weight="bold"
       tone="white"
       maxScale={1}

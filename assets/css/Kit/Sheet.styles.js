@@ -9,7 +9,7 @@ export const Scrim = styled.Pressable`
 
 export const Dock = styled.KeyboardAvoidingView`
   flex: 1;
-  justify-content: ${({theme}) => (theme.isTablet ? 'center' : 'flex-end')};
+  justify-content: ${({theme}) => (theme.isBroad ? 'center' : 'flex-end')};
   padding-top: ${({theme, $top}) => $top + theme.space(8)}px;
 `;
 
@@ -28,7 +28,7 @@ const floating = css`
 `;
 
 export const Surface = styled(Animated.View)`
-  ${({theme}) => (theme.isTablet ? floating : docked)}
+  ${({theme}) => (theme.isBroad ? floating : docked)}
   flex-grow: ${({$tall}) => ($tall ? 1 : 0)};
   flex-shrink: 1;
   background-color: ${color('card')};
