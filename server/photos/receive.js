@@ -1,6 +1,7 @@
 import {createWriteStream} from 'node:fs';
 import {pipeline} from 'node:stream/promises';
 import {LIMITS} from '@dallal/rules/limits';
+import {createTurnstile} from '../core/turnstile.js';
 import {refuse} from './refusals.js';
 
 const MOST_BYTES = LIMITS.photoMegabytes * 1024 * 1024;
@@ -10,6 +11,15 @@ const FORM_LIMITS = {
   fields: 8,
   fieldSize: 1024,
 };
+
+// All uploads together get one chunk a turn, so that bids go between them.
+const pass = createTurnstile(1);
+async function* givingWay(chunks) {
+  for await (const chunk of chunks) {
+    await pass();
+    yield chunk;
+  }
+}
 
 /** Writes the request's one photo to `file`, so that an upload that waits its turn takes no memory. */
 export const receive = async (request, file) => {
@@ -26,7 +36,7 @@ export const receive = async (request, file) => {
   try {
     for await (const part of request.files({limits: FORM_LIMITS})) {
       part.file.once('limit', () => overflow.abort());
-      await pipeline(part.file, createWriteStream(file), {
+      await pipeline(part.file, givingWay, createWriteStream(file), {
         signal: overflow.signal,
       });
       fieldName = part.fieldname;
