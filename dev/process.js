@@ -1,16 +1,18 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {createRequire} from 'node:module';
 import {createInterface} from 'node:readline';
-import {fileURLToPath} from 'node:url';
 import {DEV_ENVIRONMENT} from './server.js';
 
-const MAIN = fileURLToPath(new URL('../server/main.js', import.meta.url));
+const {scripts} = createRequire(import.meta.url)('../package.json');
+const [, ...ARGUMENTS] = scripts.server.split(' ');
 const LINES_KEPT = 200;
 
-/** Runs the release server, with no stand-in, as a process of its own. Rejects with its output if it does not start. */
+/** Runs the release server as `npm run server` does, with no stand-in. Rejects with its output if it does not start. */
 export const spawnServer = (environment, nodeOptions = []) =>
   new Promise((resolve, reject) => {
-    const child = spawn(process.execPath, [...nodeOptions, MAIN], {
+    const child = spawn(process.execPath, [...nodeOptions, ...ARGUMENTS], {
+      cwd: new URL('..', import.meta.url),
       env: {
         ...process.env,
         ...DEV_ENVIRONMENT,
