@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
+import {links} from '@dallal/rules/links';
 import {draftShow, liveShow} from '../../dev/shows.js';
 import {expect, startApp} from '../support/browser.js';
 import {loseNextReply, sellerPhone} from '../support/browserSeller.js';
+import {people, playedShow} from '../support/sales.js';
 
 let app;
 before(async () => (app = await startApp()));
@@ -94,6 +96,22 @@ test('a buyer gets one ready-written message for all their lots, settled togethe
   await phone.button('Mark all completed').click();
   await phone.button('Yes, completed').click();
   await expect(phone.text('2 of 2 completed')).toBeVisible();
+});
+
+test("a buyer's card lists ten lots, and opens and settles them all", async () => {
+  const [seller, noor] = await people(app, 'Faisal', 'Noor');
+  const lots = Array(11).fill({bids: [[noor, 100]]});
+  const show = await playedShow(app, seller, lots);
+  const phone = await app.phone({user: seller, link: links.results(show.id)});
+  await phone.tab('By buyer').click();
+  await expect(phone.text('Total, 11 lots')).toBeVisible();
+  await expect(phone.text(/^Watch \d+$/)).toHaveCount(10);
+
+  await phone.button('Mark all completed').click();
+  await phone.button('Yes, completed').click();
+  await phone.button('See all 11 lots').click();
+  await expect(phone.text('Watch 11')).toBeVisible();
+  await expect(phone.text('Completed')).toHaveCount(11);
 });
 
 test('a sale that fell through goes to the next bidder only once they accept', async () => {

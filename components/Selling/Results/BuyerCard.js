@@ -1,9 +1,6 @@
 import {useRecyclingState} from '@shopify/flash-list';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {LineTitle} from '../../../assets/css/Results.styles';
-import {SALE_STAGE_LOOKS} from '../../../constants/saleStages';
-import Badge from '../../Kit/Badge';
 import Button from '../../Kit/Button';
 import Card from '../../Kit/Card';
 import Divider from '../../Kit/Divider';
@@ -11,9 +8,12 @@ import Price from '../../Kit/Price';
 import Stack from '../../Kit/Stack';
 import Text from '../../Kit/Text';
 import BuyerContact from './BuyerContact';
+import SaleLine from './SaleLine';
 import SettleSheet from './SettleSheet';
 
-const BuyerCard = ({show, row: {buyer, items, total}}) => {
+const LOTS_ON_CARD = 10;
+
+const BuyerCard = ({show, row: {buyer, items, total}, onList}) => {
   const {t} = useTranslation();
   const [settling, setSettling] = useRecyclingState(null, [buyer.id]);
   const unsettled = items.filter(item => !item.completedAt);
@@ -22,36 +22,17 @@ const BuyerCard = ({show, row: {buyer, items, total}}) => {
     <Card>
       <BuyerContact show={show} buyer={buyer} items={items} total={total} />
       <Divider />
-      {items.map(item => (
-        <Stack
-          key={item.id}
-          row
-          wrap
-          gap={2}
-          align="flex-start"
-          justify="flex-end">
-          <Text variant="label" tone="muted">
-            {String(item.position)}
-          </Text>
-          <LineTitle>
-            <Text variant="label" weight="regular" numberOfLines={2}>
-              {item.title}
-            </Text>
-            {item.completedAt && (
-              <Badge
-                {...SALE_STAGE_LOOKS.completed}
-                label={t('selling.results.completed')}
-              />
-            )}
-          </LineTitle>
-          <Price
-            variant="label"
-            weight="medium"
-            amount={item.finalPrice}
-            currency={show.currency}
-          />
-        </Stack>
+      {items.slice(0, LOTS_ON_CARD).map(item => (
+        <SaleLine key={item.id} item={item} currency={show.currency} />
       ))}
+      {items.length > LOTS_ON_CARD && (
+        <Button
+          small
+          variant="ghost"
+          label={t('selling.results.allLots', {total: items.length})}
+          onPress={() => onList(buyer.id)}
+        />
+      )}
       <Divider />
       <Stack row wrap gap={2} justify="space-between">
         <Text weight="semibold">

@@ -57,12 +57,7 @@ const ResultCard = ({show, row: result}) => {
           {nextSteps.length > 0 && (
             <Stack row wrap gap={2}>
               {nextSteps.map(step => (
-                <WideButton
-                  small
-                  key={step.icon}
-
-                  {...step}
-                />
+                <WideButton small key={step.icon} {...step} />
               ))}
             </Stack>
           )}

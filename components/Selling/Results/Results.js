@@ -6,11 +6,13 @@ import {
   useResultsInfiniteQuery,
   useTotalsQuery,
 } from '../../../store/api/selling';
+import {rowsOf} from '../../../utils/pages';
 import PagedList from '../../Kit/PagedList';
 import Screen from '../../Kit/Screen';
 import Segments from '../../Kit/Segments';
 import WithShow from '../WithShow';
 import BuyerCard from './BuyerCard';
+import BuyerLots from './BuyerLots';
 import ResultCard from './ResultCard';
 import {isSold} from './sales';
 import Totals from './Totals';
@@ -23,6 +25,7 @@ const Results = ({route}) => {
   const {t} = useTranslation();
   const {showId} = route.params;
   const [view, setView] = useState('byItem');
+  const [listedId, setListedId] = useState(null);
   const totals = useTotalsQuery(showId, FRESH);
   const under = name => ({...FRESH, skip: view !== name});
   const lots = {idOf: result => result.id, RowCard: ResultCard};
@@ -45,6 +48,9 @@ const Results = ({route}) => {
     },
   };
   const {query, icon, idOf, RowCard} = views[view];
+  const listed = rowsOf(views.byBuyer.query.currentData).find(
+    ({buyer}) => buyer.id === listedId,
+  );
   const refetch = () => Promise.all([query.refetch(), totals.refetch()]);
   const title = t('selling.results.title');
 
@@ -70,7 +76,9 @@ const Results = ({route}) => {
             query={{...query, refetch}}
             keyExtractor={idOf}
             getItemType={shapeOf}
-            renderItem={({item}) => <RowCard show={show} row={item} />}
+            renderItem={({item}) => (
+              <RowCard show={show} row={item} onList={setListedId} />
+            )}
             header={
               totals.currentData &&
               show.items.length > 0 && (
@@ -83,6 +91,13 @@ const Results = ({route}) => {
               message: t(`selling.results.${view}.noneHint`),
             }}
           />
+          {listed && (
+            <BuyerLots
+              show={show}
+              row={listed}
+              onClose={() => setListedId(null)}
+            />
+          )}
         </Screen>
       )}
     </WithShow>
