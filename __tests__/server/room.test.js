@@ -261,6 +261,12 @@ test('deleting an account takes its chat and its name out of the room', async ()
   assert.doesNotMatch(JSON.stringify(snapshot), /Amal|Call me/);
   assert.deepEqual(snapshot.mutedPeople, []);
   assert.equal(snapshot.results[0].winnerDeleted, true);
+  assert.deepEqual(await badr.hear('winner:renamed'), {
+    showId: show.id,
+    winnerId: amal.id,
+    winnerName: 'Deleted user',
+    winnerDeleted: true,
+  });
 });
 
 test('only the seller gets credentials to publish, and only while live', async () => {

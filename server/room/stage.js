@@ -203,10 +203,13 @@ export const createStage = (
     },
 
     rename(person) {
-      for (const result of stage.results.values()) {
-        if (result.winnerId === person.id) {
-          Object.assign(result, winnerFields(person));
-        }
+      const winner = {winnerId: person.id, ...winnerFields(person)};
+      const wins = [...stage.results.values()].filter(
+        ({winnerId}) => winnerId === person.id,
+      );
+      wins.forEach(result => Object.assign(result, winner));
+      if (wins.length > 0) {
+        outbox.send('winner:renamed', () => ({showId, ...winner}));
       }
     },
   });

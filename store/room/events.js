@@ -138,6 +138,16 @@ export const SERVER_EVENTS = {
       putOnBlock(room, finishedLot(result));
     }
   },
+  'winner:renamed': (room, winner) => {
+    Object.values(room.results)
+      .filter(({winnerId}) => winnerId === winner.winnerId)
+      .forEach(result => {
+        Object.assign(result, winner);
+        if (result.itemId === room.lot?.itemId) {
+          room.lot = finishedLot(result);
+        }
+      });
+  },
   'bid:new': (room, bids) => append(room, 'feed', bids, FEED_WINDOW),
   'bid:voided': (
     room,

@@ -64,6 +64,15 @@ test('skipping a waiting lot leaves the open one on the block', () => {
 test('a winner who has deleted their account is marked, to be named in the reader’s language', () => {
   const results = [sale(1, {winnerDeleted: true})];
   expect(after(snapshot({results})).lot.leaderDeleted).toBe(true);
+
+  const sold = ['lot:result', sale(1)];
+  const renamed = [
+    'winner:renamed',
+    {winnerId: sale(1).winnerId, winnerDeleted: true},
+  ];
+  const next = lotState(2, {itemId: 'b'});
+  expect(after(sold, renamed).lot.leaderDeleted).toBe(true);
+  expect(after(sold, next, renamed).lot).toEqual(after(sold, next).lot);
 });
 
 test('an accepted bid is held until the price shows it', () => {
