@@ -5,24 +5,25 @@ import {useDispatch} from 'react-redux';
 import {useConnection} from '../context/ConnectionContext';
 import {api} from '../store/api/base';
 
-// The server announces a show's start and end, but not each viewer who comes or goes.
+// The server announces a show's start and end, but not each viewer or lot that comes or goes.
 const RECOUNT_MS = 30_000;
 
 // A pushed screen gains focus before the one under it loses it, so only the last one out leaves.
 let screensInLobby = 0;
 
-/** Keeps a list of shows fresh for as long as its screen is in front. */
-const useLobby = () => {
+/** Keeps the lists of shows fresh, and the lots of `liveShowId`, for as long as the screen is in front. */
+const useLobby = liveShowId => {
   const connection = useConnection();
   const dispatch = useDispatch();
 
   useFocusEffect(
     useCallback(() => {
+      const lots = liveShowId ? [{type: 'Show', id: liveShowId}] : [];
       const join = async () => {
         const {ok} = await connection.request('lobby:join');
         // What changed before the join was announced to others only.
         if (ok) {
-          dispatch(api.util.invalidateTags(['Shows']));
+          dispatch(api.util.invalidateTags(['Shows', ...lots]));
         }
       };
       screensInLobby += 1;
@@ -40,7 +41,7 @@ const useLobby = () => {
           connection.request('lobby:leave');
         }
       };
-    }, [connection, dispatch]),
+    }, [connection, dispatch, liveShowId]),
   );
 };
 

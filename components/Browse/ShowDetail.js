@@ -19,7 +19,7 @@ const ShowDetail = ({route}) => {
     query.error?.code === 'not_found' ? undefined : query.currentData;
   const own = show?.sellerId === me.id;
   const shareAction = useShareAction(show);
-  useLobby();
+  useLobby(show?.status === 'live' ? showId : undefined);
 
   return (
     <Screen

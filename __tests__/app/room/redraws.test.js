@@ -13,7 +13,7 @@ import ThemeRoot from '../../../context/ThemeRoot';
 import {createI18n} from '../../../service/i18n';
 import {video} from '../../../service/native/video';
 import {api} from '../../../store/api/base';
-import room, {heard} from '../../../store/room/slice';
+import room, {heard, linkLost} from '../../../store/room/slice';
 import {ME, SHOW_ID, item, lotState, message, snapshot} from './evening';
 
 // Every word on a screen goes through Text, so its calls tell what was drawn.
@@ -128,7 +128,7 @@ test('a new price redraws the price, the count and the quick bids, and no more',
   ]);
 });
 
-test("the list of lots follows the open lot's price, and redraws no row for it", async () => {
+test("the list of lots follows the open lot's price while it can, and redraws no row for it", async () => {
   await hear(lotState(1, {closesAt, bidCount: 0, leaderId: null}));
   fireEvent.press(screen.getByRole('button', {name: 'Lots'}));
   await wait(200);
@@ -140,6 +140,9 @@ test("the list of lots follows the open lot's price, and redraws no row for it",
   expect(drawn.slice(-2)).toEqual(['Current price', '120.000 KWD']);
   expect(drawn).not.toContain(SHOW.items[0].title);
   expect(drawn).not.toContain('Start price');
+
+  await act(async () => store.dispatch(linkLost()));
+  expect(screen.queryByText('Current price')).toBeNull();
 });
 
 test('prices that arrive within one frame draw only the last', async () => {
