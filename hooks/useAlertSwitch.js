@@ -1,4 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {registerDevice} from '../store/api/alerts';
 import useAlertPermission from './useAlertPermission';
 import useMe from './useMe';
 import useSavedSwitch from './useSavedSwitch';
@@ -12,11 +14,13 @@ const useAlertSwitch = ({kind, saved, save, subject, onPromised}) => {
   const {t} = useTranslation();
   const {alerts} = useMe();
   const toast = useToast();
-  const ensureAlerts = useAlertPermission();
+  const dispatch = useDispatch();
+  const mayAlert = useAlertPermission();
 
-  const saveAndTell = async next => {
-    const outcome = await save(next);
-    if (!next || outcome.error) {
+  const turnOn = async () => {
+    const device = await dispatch(registerDevice());
+    const outcome = device.error ? device : await save(true);
+    if (outcome.error) {
       return outcome;
     }
     if (alerts[kind]) {
@@ -27,10 +31,14 @@ const useAlertSwitch = ({kind, saved, save, subject, onPromised}) => {
     }
     return outcome;
   };
-  const [on, choose] = useSavedSwitch(saved, saveAndTell, subject);
+  const [on, choose] = useSavedSwitch(
+    saved,
+    next => (next ? turnOn() : save(false)),
+    subject,
+  );
 
   const chooseIfAllowed = async next => {
-    if (!next || (await ensureAlerts())) {
+    if (!next || (await mayAlert())) {
       choose(next);
     }
   };

@@ -5,6 +5,8 @@ import {links} from '@dallal/rules/links';
 import {until} from '../../dev/waiting.js';
 import {expect, startApp} from '../support/browser.js';
 import {scrollTo} from '../support/browserScroll.js';
+import {expectPrice} from '../support/browserSteps.js';
+import {stageRoom} from '../support/liveRoom.js';
 import {scheduledShow} from '../support/sales.js';
 
 let app;
@@ -50,13 +52,7 @@ test("following brings a seller's shows to the Following tab until it is undone"
 
 test('the last of many fast taps on Follow is the one that stands', async () => {
   const {phone, stored} = await visitShow('Yousef');
-  const sent = [];
-  let held = true;
-  await phone.page.route('**/follow', async route => {
-    sent.push(route.request().method());
-    await until(() => !held);
-    await route.continue();
-  });
+  const {sent, release} = await phone.hold('**/follow');
 
   for (const label of [
     'Follow seller',
@@ -69,7 +65,7 @@ test('the last of many fast taps on Follow is the one that stands', async () => 
   const undone = phone.page.waitForResponse(
     reply => reply.request().method() === 'DELETE',
   );
-  held = false;
+  release();
   await undone;
 
   assert.deepEqual(sent, ['PUT', 'DELETE']);
@@ -229,6 +225,18 @@ test('a maximum that reaches the server late is not kept', async () => {
   assert.equal((await stored()).items[0].myMaximum, '180.000');
 });
 
+test('a live show’s lots are up to date on a return from its room', async () => {
+  const {noor, show, close} = await stageRoom(app, {timerSec: null});
+  const phone = await app.phone({user: noor, link: links.show(show.id)});
+  await expect(phone.text('Bidding now')).toBeVisible();
+  await phone.button('Join live').click();
+  await expectPrice(phone, '100.000 KWD');
+  await close(0);
+  await phone.button('Leave room').click();
+
+  await expect(phone.button(/^Lot 1 Unsold/)).toBeVisible();
+});
+
 test('a show of 500 lots draws only those near the screen', async () => {
   const items = Array.from({length: LIMITS.items}, () => ({}));
   const {phone, seller} = await visitShow('Adel', {items});
@@ -244,23 +252,21 @@ test('a show of 500 lots draws only those near the screen', async () => {
   await expect(phone.text('Watch 1')).toBeVisible();
 });
 
-test('a star that is still being saved stays with its lot when the row is reused', async () => {
+test('on a slow link a star lights at once, and stays with its lot when the row is reused', async () => {
   const items = Array.from({length: 60}, () => ({}));
   const {phone, stored} = await visitShow('Hamad', {items});
-  const lit = phone.page.getByRole('switch', {checked: true});
-  let held = true;
-  await phone.page.route('**/call', async route => {
-    await until(() => !held);
-    await route.continue();
-  });
+  const first = phone.role('switch', 'Alert me for Watch 1');
+  const strays = phone.role('switch', /Watch (?!(1|60)\b)/, {checked: true});
+  const {release} = await phone.hold('**/{devices,call}');
 
-  await phone.role('switch', 'Alert me for Watch 1').click();
-  await expect(lit).toHaveCount(1);
+  await first.click();
+  await expect(first).toBeChecked();
   await scrollTo(phone, 'Watch 60');
-  await expect(phone.text('Watch 1')).toHaveCount(0);
-  await expect(lit).toHaveCount(0);
+  await expect(strays).toHaveCount(0);
   await phone.role('switch', 'Alert me for Watch 60').click();
-  held = false;
+  await scrollTo(phone, 'Evening watches', {up: true});
+  await expect(first).toBeChecked();
+  release();
 
   await expect
     .poll(async () =>
@@ -269,5 +275,5 @@ test('a star that is still being saved stays with its lot when the row is reused
         .map(item => item.title),
     )
     .toEqual(['Watch 1', 'Watch 60']);
-  await expect(lit).toHaveCount(1);
+  await expect(strays).toHaveCount(0);
 });

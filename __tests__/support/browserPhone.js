@@ -134,6 +134,21 @@ export const openPhone = async (
       line.mend();
       await phone.set({online: true});
     },
+    /** Holds the requests like `pattern` until `release()`, and the app waits however long that is. `sent` lists their methods. */
+    async hold(pattern) {
+      const sent = [];
+      let release;
+      const released = new Promise(resolve => (release = resolve));
+      await page.evaluate(() => {
+        Object.defineProperty(XMLHttpRequest.prototype, 'timeout', {set() {}});
+      });
+      await page.route(pattern, async route => {
+        sent.push(route.request().method());
+        await released;
+        await route.continue();
+      });
+      return {sent, release};
+    },
     /** Waits for a notification whose title or body matches, and taps it. */
     async tapAlert(pattern) {
       const {id} = await until(

@@ -1,8 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
 import {useServices} from '../../context/ServicesContext';
 import useAlertPermission from '../../hooks/useAlertPermission';
 import useIsGranted from '../../hooks/useIsGranted';
 import useMe from '../../hooks/useMe';
+import useToast from '../../hooks/useToast';
+import {registerDevice} from '../../store/api/alerts';
 import Banner from './Banner';
 
 /** Says so when the phone would hide or delay alerts, and offers to put that right. */
@@ -10,10 +13,19 @@ const AlertsBanner = () => {
   const {t} = useTranslation();
   const {alerts} = useMe();
   const {permissions} = useServices();
-  const ensureAlerts = useAlertPermission();
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const mayAlert = useAlertPermission();
   const [allowed, checkAllowed] = useIsGranted('notifications');
   const [punctual] = useIsGranted('alarms');
   const label = t('me.alerts.allow');
+
+  const allow = async () => {
+    if (await mayAlert()) {
+      checkAllowed();
+      dispatch(registerDevice()).unwrap().catch(toast.refusal);
+    }
+  };
 
   if (!allowed) {
     return (
@@ -21,7 +33,7 @@ const AlertsBanner = () => {
         edge
         icon="notifications-off"
         message={t('me.alerts.off')}
-        action={{label, onPress: () => ensureAlerts().then(checkAllowed)}}
+        action={{label, onPress: allow}}
       />
     );
   }

@@ -10,11 +10,14 @@ export const alertsApi = api.injectEndpoints({
       providesTags: ['Reminders'],
     }),
     registerDevice: build.mutation({
-      queryFn: (arg, {extra: {services}}, extraOptions, baseQuery) =>
-        services.push.registerToken().then(
+      queryFn: async (arg, {extra: {services}}, extraOptions, baseQuery) => {
+        const failure = {error: refusal('alerts_unreachable')};
+        const outcome = await services.push.registerToken().then(
           data => baseQuery({url: '/devices', method: 'post', data}),
-          () => ({error: refusal('network')}),
-        ),
+          () => failure,
+        );
+        return outcome.error ? failure : outcome;
+      },
     }),
   }),
 });
