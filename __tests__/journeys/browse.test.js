@@ -89,17 +89,11 @@ test('a list whose end is reached during a refresh still brings its second page'
   await expect(phone.role('heading', 'Antiques')).toBeVisible();
   await phone.text('Chests 1').hover();
 
-  let held = true;
-  let refreshing = false;
-  await phone.page.route(/category=Antiques/, async route => {
-    refreshing = true;
-    await until(() => !held);
-    await route.continue();
-  });
+  const {sent, release} = await phone.hold(/category=Antiques/);
   await add(LIMITS.pageRows + 2);
-  await until(() => refreshing);
+  await until(() => sent.length);
   await scrollTo(phone, `Chests ${LIMITS.pageRows}`);
-  held = false;
+  release();
 
   await expect(phone.text(`Chests ${LIMITS.pageRows + 1}`)).toBeVisible();
 });
@@ -117,6 +111,24 @@ test('search finds a lot under another Arabic spelling, and opens it', async () 
 
   await expect(phone.text('القطعة 2 من 2')).toBeVisible();
   await expect(phone.text('مع العلبة والأوراق')).toBeVisible();
+});
+
+test('a new search starts at its best match, however far the last was scrolled', async () => {
+  const items = Array.from({length: 20}, (_, n) => ({
+    title: `Silver dagger ${n + 1}`,
+  }));
+  await scheduledShow(app, await app.person('Saud'), {items});
+  const user = await app.person('Noor');
+  const found = async q =>
+    (await user.get(`/search?kind=items&q=${q}`)).rows.map(row => row.title);
+  const phone = await app.phone({user});
+
+  await phone.button('Search').click();
+  await phone.field('Search').fill('silver');
+  await scrollTo(phone, (await found('silver')).at(-1));
+  await phone.field('Search').fill('dagger');
+
+  await expect(phone.text((await found('dagger'))[0])).toBeInViewport();
 });
 
 test("blocking a seller who was found by search hides that seller's shows", async () => {

@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useLobby from '../../hooks/useLobby';
 import {useSearchInfiniteQuery} from '../../store/api/browse';
@@ -26,6 +26,11 @@ const SearchResults = ({words}) => {
   };
   useLobby();
 
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({offset: 0, animated: false});
+  }, [words]);
+
   const countOf = kind => rowsOf(queries[kind].data).length;
   const labelOf = kind => {
     const name = t(`browse.search.${kind}`);
@@ -49,6 +54,7 @@ const SearchResults = ({words}) => {
       />
       <PagedList
         key={shown}
+        ref={list}
         grid={shown === 'shows'}
         recycled={shown === 'items'}
         // The last matches stay up while the next letter's are fetched.
