@@ -15,6 +15,8 @@ const FRAME_HEIGHT = 340;
 const SHARE_OF_STAGE = 0.35;
 const TWO_LINES = 88;
 const READING_OFFSET = 24;
+// Only Android can fade a list's edge without a masking library.
+const FADING_EDGE = 32;
 // Nobody reads faster, and a flood of chat must leave the phone free to take a bid.
 const REDRAW_MS = 400;
 
@@ -62,6 +64,7 @@ const Messages = memo(({chat, sellerId, onChoose}) => {
         initialNumToRender={5}
         windowSize={2}
         showsVerticalScrollIndicator={false}
+        fadingEdgeLength={FADING_EDGE}
         keyboardShouldPersistTaps="handled"
         onScroll={follow}
         $height={Math.max(
