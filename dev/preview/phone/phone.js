@@ -1,5 +1,6 @@
 // The browser's entry: the real app, handed a device that `?device=` describes in JSON.
 import './darkMode';
+import './idleTime';
 import {AppRegistry} from 'react-native';
 import App from '../../../App';
 import {createDevice} from './device';
