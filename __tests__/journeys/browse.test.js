@@ -55,13 +55,18 @@ test('a category lists only its own shows, and learns that one was cancelled', a
   await expect(phone.text('No shows yet')).toBeVisible();
 });
 
-test('a list brings its second page when it is scrolled to the end', async () => {
+test('a list brings its second page when it is scrolled to the end, on a phone that is never idle', async () => {
   const seller = await app.person('Fahad');
   for (let n = 1; n <= LIMITS.pageRows + 1; n += 1) {
     const choices = {title: `Handsets ${n}`, categories: ['Phones'], items: []};
     await scheduledShow(app, seller, choices);
   }
   const phone = await app.phone({user: await app.person('Noor')});
+  await phone.page.addInitScript(() => {
+    window.requestIdleCallback = (task, options) =>
+      options?.timeout ? setTimeout(task, options.timeout) : 1;
+  });
+  await phone.page.reload();
 
   await phone.tab('Upcoming').click();
   await phone.button('Phones').click();
