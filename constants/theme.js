@@ -73,10 +73,10 @@ const LEADING = 1.5;
 const LARGE_TEXT = 1.4;
 const NARROW = 360;
 const TABLET = 600;
-const TABLET_CARD = 230;
+const WIDE_TABLET = 900;
 
 const columnsFor = (width, textScale) => {
-  const columns = Math.max(2, Math.floor(width / TABLET_CARD));
+  const columns = width >= WIDE_TABLET ? 5 : width >= TABLET ? 4 : 2;
   return textScale > LARGE_TEXT ? Math.ceil(columns / 2) : columns;
 };
 
