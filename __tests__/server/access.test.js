@@ -93,7 +93,8 @@ test('no event carried a phone, an address, a reserve, a maximum or a budget to 
 });
 
 test('no log line holds any of those, a token, a code or a signed link', () => {
-  const log = logLines.join('');
+  // A duration such as 1.39655000000291 can spell a phone number by chance.
+  const log = logLines.join('').replace(/"responseTime":[\d.]+/g, '');
   assert.match(log, /"route":"\/auth\/verify"/);
   evenings.forEach(evening =>
     assert.deepEqual(leaksTo('log', log, evening), []),
